@@ -1,0 +1,15 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+
+/** The picker is open for as long as it is mounted. */
+export interface TimePickerProps {
+  /** "HH:mm", as is the time given to `onChange`. */
+  value: string;
+  label: string;
+  language: string;
+  uses24HourClock: boolean;
+  night: boolean;
+  onChange: (time: string) => void;
+  onClose: () => void;
+  /** The app's own dialog, with a button that closes it, for a picker that brings no dialog itself. */
+  Frame: ComponentType<PropsWithChildren<{ label: string; onClose: () => void }>>;
+}
