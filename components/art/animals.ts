@@ -15,7 +15,8 @@ import type { Drawing } from './Art';
 
 export const ANIMAL_FACES: Record<Animal, Drawing> = {
   fox,
-  panda,
+  // The original's ears are the colour of the night cards.
+  panda: { body: panda.body.replace('#433B6B', '#6B6494') },
   lion,
   rabbit,
   frog,

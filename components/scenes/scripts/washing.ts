@@ -1,0 +1,143 @@
+import toiletPaper from '@iconify-icons/fluent-emoji-flat/roll-of-paper';
+import soap from '@iconify-icons/fluent-emoji-flat/soap';
+import sun from '@iconify-icons/fluent-emoji-flat/sun';
+
+import { bubbles, drift, glint, sway } from '@/components/scenes/effects';
+import type { Motion } from '@/components/scenes/motion';
+import {
+  basin,
+  comb,
+  creamDab,
+  drop,
+  duck,
+  flannel,
+  foam,
+  handMirror,
+  mat,
+  messyHair,
+  mud,
+  neatHair,
+  showerPipe,
+  spray,
+  stream,
+  sunCreamBottle,
+  tap,
+  toiletBowl,
+  toothbrush,
+  toothpaste,
+  towel,
+  towelWrap,
+  tub,
+} from '@/components/scenes/parts/bathroom';
+import { script } from '@/components/scenes/script';
+import { at, move } from '@/components/scenes/stage';
+
+const RUB: Motion = { x: [0, 3, 0, -3], y: [-3, 0, 3, 0], times: 4 };
+
+export const WASHING = {
+  toilet: script({ seconds: 3, still: 0, head: [47, 23, 42], wears: 'clothes' }, (me) => [
+    at(toiletBowl, 56, 60, 76),
+    move({ turn: [0, -10, 0, 0], times: 2 }, at(toiletPaper, 15, 42, 24)),
+    move(sway(16, 3), me.leftLeg(26, 70)),
+    move(sway(-16, 3), me.rightLeg(41, 73)),
+    move({ turn: [0, -22, 0, 0], times: 2 }, me.leftArm(23, 50)),
+    me.body,
+    me.rightArm(63, 57),
+    move(sway(4), me.face),
+  ]),
+  washHands: script({ seconds: 3, still: 0, head: [38, 26, 46], wears: 'clothes' }, (me) => [
+    me.body,
+    me.face,
+    move({ scaleX: [1, 0.7], times: 8 }, at(stream, 67, 63, 34)),
+    at(tap, 74, 53, 52),
+    at(basin, 50, 87, 84),
+    at(soap, 17, 69, 19, 40),
+    move(sway(9, 5), me.rightArm(67, 63)),
+    move(sway(-7, 5), me.leftArm(55, 68)),
+    move({ scale: [1, 0.75], turn: [8, -8], times: 5 }, at(foam, 63, 71, 19)),
+    ...bubbles(80, 36, 28),
+  ]),
+  washFace: script({ seconds: 4, still: 0.05, head: [50, 36, 66], wears: 'fur' }, (me) => [
+    { ...me.body, y: 70, size: 46 },
+    me.face,
+    me.shutEyes,
+    move({ opacity: [1, 1, 0.5, 0, 0, 0] }, at(mud, 33, 48, 14)),
+    at(basin, 50, 88, 80),
+    move(
+      { turn: [0, -8, -46, -34, -46, -20, 4, -8] },
+      me.forearm([62, 76], [69, 55]),
+      at(flannel, 69, 46, 30, 14),
+    ),
+    move(drift(-9, 26, 0.3, 2), at(drop, 17, 42, 12)),
+    move(drift(-6, 26, 0.05, 2), at(drop, 14, 28, 9)),
+    move(drift(6, 26, 0.5, 2), at(drop, 86, 44, 11)),
+  ]),
+  brushTeeth: script({ seconds: 3, still: 0, head: [46, 36, 68], wears: 'fur' }, (me) => [
+    { ...me.body, y: 76, size: 50 },
+    me.face,
+    me.teeth,
+    at(toothpaste, 16, 79, 32, -10),
+    move({ scale: [1, 0.7], times: 3 }, at(foam, 33, 60, 14)),
+    move(
+      { x: [2, -7], turn: [0, 3], times: 7 },
+      at(toothbrush, 67, 68, 56, 10),
+      me.forearm([63, 82], [78, 71]),
+    ),
+    ...bubbles(16, 58, 40),
+    glint(87, 24, 16),
+  ]),
+  combHair: script({ seconds: 4, still: 0.42, head: [50, 46, 54], wears: 'clothes' }, (me) => [
+    me.body,
+    at(handMirror, 15, 62, 36, -10),
+    me.leftArm(19, 78),
+    me.rightArm(82, 62),
+    me.face,
+    at(neatHair, 50, 28, 32),
+    move({ scale: [1, 1, 0.85, 0.6, 0.6, 0.6], opacity: [1, 1, 1, 0, 0, 0] }, at(messyHair, 50, 25, 36)),
+    move({ turn: [-12, 12], times: 3 }, me.forearm([82, 62], [80, 27]), at(comb, 61, 22, 50, 16)),
+    glint(18, 24, 15, 0.2),
+  ]),
+  sunCream: script({ seconds: 4, still: 0, head: [48, 44, 54], wears: 'fur' }, (me) => [
+    move({ ...sway(20), scale: [1, 1.08] }, at(sun, 79, 20, 36)),
+    me.body,
+    me.face,
+    me.happyEyes,
+    move({ scale: [1, 1, 1, 0.5, 0.3], opacity: [1, 1, 1, 0, 0] }, at(creamDab, 35, 55, 12)),
+    move({ scale: [1, 1.3, 1.6, 0.5, 0.3], opacity: [1, 0.9, 0, 0, 0] }, at(creamDab, 48, 81, 15)),
+    move(RUB, at(creamDab, 61, 54, 13), me.forearm([71, 78], [66, 61])),
+    me.rightArm(72, 79),
+    move({ turn: [0, 0, 0, 16, 20] }, me.leftArm(24, 82), at(sunCreamBottle, 18, 72, 40)),
+  ]),
+  bath: script({ seconds: 4, still: 0, head: [40, 31, 48], wears: 'fur' }, (me) => [
+    me.body,
+    move(sway(24, 4), me.leftArm(14, 46)),
+    move(sway(5, 2), me.face, me.happyEyes, at(foam, 41, 13, 20)),
+    move({ x: [-1.5, 1.5], times: 2 }, at(foam, 48, 60, 28), at(foam, 24, 59, 28), at(foam, 75, 61, 26)),
+    move({ x: [0, -4, 0, 4], y: [0, 2, 0, 2, 0, 2], turn: [-8, 8, -8, 8] }, at(duck, 76, 48, 27)),
+    at(tub, 50, 77, 90),
+    ...bubbles(78, 36, 30),
+  ]),
+  shower: script({ seconds: 3, still: 0, head: [47, 49, 36], wears: 'fur' }, (me) => [
+    at(showerPipe, 50, 50, 98),
+    me.legs,
+    me.body,
+    move(sway(20, 3), me.leftArm(27, 60)),
+    move(sway(20, 3), me.rightArm(67, 60)),
+    move(sway(6, 3), me.face, me.happyEyes),
+    move({ scale: [1, 0.8], times: 3 }, at(foam, 48, 77, 20)),
+    ...[0.17, 0.5, 0.84].map((lead) =>
+      move({ ...drift(0, 16, lead, 3), scaleX: [0.8, 1, 1.2, 1.4, 1.6, 1.8] }, at(spray, 47, 25, 58)),
+    ),
+    move(drift(-8, 40, 0.3, 3), at(drop, 23, 42, 9)),
+    move(drift(6, 40, 0.6, 3), at(drop, 71, 42, 9)),
+  ]),
+  dryOff: script({ seconds: 3, still: 0, head: [50, 28, 48], wears: 'fur' }, (me) => [
+    at(mat, 50, 91, 66),
+    move({ ...sway(9, 4), x: [0, 4, 0, -4] }, at(towel, 50, 54, 76), me.leftArm(19, 41), me.rightArm(81, 41)),
+    me.legs,
+    move(sway(-5, 4), me.body, at(towelWrap, 50, 68, 42)),
+    move(sway(-5, 4), me.face, me.happyEyes),
+    move(drift(-16, -10, 0.4, 3), at(drop, 26, 24, 11, 120)),
+    move(drift(16, -10, 0.55, 3), at(drop, 74, 24, 11, -120)),
+  ]),
+};
