@@ -16,6 +16,14 @@ const phoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+    '<rootDir>/test/support/phoneSetup.js',
+  ],
+  // Lucide's icons are .mjs files, which the preset leaves untransformed.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
 });
 
