@@ -1,7 +1,8 @@
+import { onBrow } from './looks';
 import { box, dots, draw, edged, faint, fill, INK, line, oval } from './pen';
 
 export const bubble = draw(
-  edged(faint(oval(INK.sky, 16, 16, 13), 0.55), INK.water, 2.4),
+  edged(faint(oval(INK.sky, 16, 16, 13), 0.85), INK.water, 2.4),
   line(INK.white, 3, 'M9 15q1-5 6-6'),
 );
 
@@ -20,24 +21,27 @@ export const foam = draw(
 );
 
 export const toiletBowl = draw(
-  edged(box(INK.white, 22, 4, 8.5, 14, 1.5)),
-  edged(fill(INK.white, 'M5 18h24c0 4-3 6-5.5 7l1 5.5h-13L13 25.5C8 24.5 5 22 5 18z')),
-  fill(INK.mist, 'M13.3 25.6q6 .8 10-.6l.4 2q-5 1.4-10.9.4z'),
-  line(INK.teal, 2.2, 'M5 17.5h19M22 4h8.5'),
-  line(INK.steel, 1.2, 'M26 8h2.4'),
+  edged(
+    fill(INK.white, 'M22.5 4H30v12q0 2-2 2h-5.5zM5 18h24c0 4-3 6-5.5 7l1 5.5h-13L13 25.5C8 24.5 5 22 5 18z'),
+    INK.steel,
+    0.8,
+  ),
+  fill(INK.sky, 'M13.5 25.7q6 .8 9.6-.5l.9 4.9H12z'),
+  line(INK.teal, 2.8, 'M5 17.5h19M22 4h8.5'),
+  line(INK.steel, 1.2, 'M25.5 8.5h2.4'),
 );
 
 export const basin = draw(
-  edged(fill(INK.white, 'M2.5 13h27q-1 7-8 7h-11q-7 0-8-7z')),
-  box(INK.teal, 1, 11.6, 30, 2.4, 1.2),
-  line(INK.mist, 0.9, 'M6.5 16q1 2 4 2'),
+  edged(box(INK.mist, 13, 16, 6, 5.5, 0.6)),
+  edged(fill(INK.white, 'M2.5 13h27q-2 5-13.5 5T2.5 13z')),
+  edged(oval(INK.water, 16, 13, 13.5, 1.8), INK.teal, 1),
 );
 
 export const tap = draw(
-  line(INK.steel, 4, 'M26 29V11a7 7 0 0 0-14 0'),
-  line(INK.steel, 2.4, 'M26 23h4M9.8 12h4.4'),
-  line(INK.blue, 2.6, 'M30.4 20.5v5'),
-  line(INK.mist, 1, 'M15 5.5q3-2.5 7-1'),
+  line(INK.steel, 6, 'M28 15H15q-6 0-6 6', 'butt'),
+  line(INK.steel, 2.8, 'M29 10v10M20 14V7M6 21.5h6'),
+  line(INK.blue, 3.4, 'M15.5 6h9'),
+  line(INK.mist, 1.2, 'M10 15.5q2-2 5-2h10'),
 );
 
 export const stream = draw(line(INK.water, 6, 'M16 3v26'), line(INK.white, 1, 'M15 5v5m2 4v5m-2 4v4'));
@@ -50,11 +54,10 @@ export const flannel = draw(
 export const mud = draw(dots(INK.brown, 11, '13 15, 18 18'), dots(INK.brown, 5, '26 8, 7 27'));
 
 export const toothbrush = draw(
-  edged(box(INK.white, 2, 10.6, 8.4, 5, 1), INK.water),
-  line(INK.water, 0.8, 'M4.2 11.4v4m2-4v4m2-4v4'),
-  line(INK.red, 2.2, 'M2.4 16H16'),
-  line(INK.red, 3.6, 'M16 16h13.5'),
-  line(INK.white, 1, 'M15.5 16h3'),
+  box(INK.water, 1.5, 10.4, 9.4, 5, 1),
+  line(INK.white, 0.9, 'M3.8 11.4v4m2.4-4v4m2.4-4v4'),
+  line(INK.red, 2.8, 'M2.4 16H16'),
+  line(INK.red, 4.2, 'M15 16h14.5'),
 );
 
 export const toothpaste = draw(
@@ -70,12 +73,14 @@ export const comb = draw(
   line(INK.lilac, 0.9, 'M4 12.6h14'),
 );
 
-export const messyHair = draw(
-  edged(fill(INK.brown, 'M7 25l-5-9 7 2-2-11 7 7 3-11 3 11 7-7-2 11 5-1-5 8-4-2-4 4-4-4z'), '#74401F', 1),
+const HAIR = '#86401C';
+
+export const messyHair = onBrow(
+  edged(fill(HAIR, 'M7 25l-5-9 7 2-2-10 7 6 3-8.5 3 8.5 7-6-2 10 5-1-5 8-4-2-4 4-4-4z'), INK.paleWood, 0.7),
 );
 
-export const neatHair = draw(
-  fill(INK.brown, 'M3 25q0-14 14-14 12 0 12 14-5 0-8-5-6 7-18 5z'),
+export const neatHair = onBrow(
+  fill(HAIR, 'M3 25q0-14 14-14 12 0 12 14-5 0-8-5-6 7-18 5z'),
   line(INK.paleWood, 0.9, 'M19 14q-7 1-11 7M19 17q-2 3-6 4.5M23 15q2.5 2 3 6'),
 );
 
@@ -125,11 +130,19 @@ export const mat = draw(oval(INK.teal, 16, 16, 15, 2.6));
 
 export const sunCreamBottle = draw(
   box(INK.blue, 12, 1.5, 8, 6, 1.4),
-  edged(box(INK.white, 7.5, 6.5, 17, 24, 4.5), INK.amber, 1.2),
-  line('#FF822D', 1.2, 'M16 12.5v12M10 18.5h12M11.7 14.2l8.6 8.6m0-8.6l-8.6 8.6'),
-  edged(oval(INK.amber, 16, 18.5, 3.8), INK.white, 1),
+  edged(box(INK.yellow, 7.5, 6.5, 17, 24, 4.5), INK.wood, 0.7),
+  oval(INK.white, 16, 18.5, 7.2),
+  line(INK.orange, 1.2, 'M16 13v11M10.5 18.5h11M12 14.5l8 8m0-8l-8 8'),
+  edged(oval(INK.orange, 16, 18.5, 3.4), INK.white, 1),
 );
 
 export const creamDab = draw(
   edged(fill(INK.white, 'M5 21q-3-8 7-9 5-1 6-6 11 6 10 14-1 6-12 6-9 0-11-5z'), INK.steel, 1.4),
+);
+
+export const toiletPaper = draw(
+  edged(fill(INK.white, 'M9 4h15a5 8 0 0 1 0 16h-5v10l-4-2-4 2-3.5-2L4 30V12q0-8 5-8z'), INK.steel, 1.5),
+  edged(oval(INK.mist, 24, 12, 5, 8), INK.steel, 1.5),
+  oval(INK.brown, 24, 12, 1.8, 3.2),
+  dots(INK.steel, 1.4, '8 20, 11.5 20, 15 20'),
 );

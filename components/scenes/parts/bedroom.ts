@@ -1,14 +1,14 @@
-import { box, dots, draw, edged, faint, fill, INK, line, oval } from './pen';
+import { box, dots, draw, edged, fill, INK, line, oval } from './pen';
 
 export const headboard = draw(
-  fill(INK.paleWood, 'M4 9q12-9 24 0v18H4z'),
-  line(INK.wood, 2.2, 'M4 6.5V30M28 6.5V30'),
-  dots(INK.wood, 3.4, '4 6, 28 6'),
+  fill(INK.mint, 'M4 9q12-9 24 0v18H4z'),
+  line(INK.teal, 2.2, 'M4 6.5V30M28 6.5V30'),
+  dots(INK.teal, 3.4, '4 6, 28 6'),
   edged(box(INK.white, 4, 18, 24, 9, 1.5), INK.steel, 0.3),
 );
 
 export const pillow = draw(
-  edged(fill(INK.white, 'M2 8q14-3 28 0-1.5 8 0 16-14 3-28 0 1.5-8 0-16z'), INK.steel, 0.7),
+  edged(fill(INK.white, 'M2 8q14-3 28 0-1.5 8 0 16-14 3-28 0 1.5-8 0-16z'), INK.steel, 0.9),
 );
 
 export const quilt = draw(
@@ -26,7 +26,7 @@ export const bedSide = draw(
 /** Tucked in at the middle of the canvas, so that it stretches to the left. */
 export const blanket = draw(
   box(INK.teal, 1, 12.5, 15, 7, 1.4),
-  box('#9BE8DF', 0.5, 12.2, 3, 7.6, 1.2),
+  box(INK.mint, 0.5, 12.2, 3, 7.6, 1.2),
   dots(INK.yellow, 1.2, '6 14.5, 10 14.5, 14 14.5, 8 17.5, 12 17.5'),
 );
 
@@ -37,7 +37,7 @@ export const lamp = draw(
 );
 
 export const lampLight = draw(
-  faint(fill(INK.yellow, 'M9 12h14l4 15q-11 4-22 0z'), 0.4),
+  line(INK.yellow, 1, 'M12.5 16.5l-1.2 3M19.5 16.5l1.2 3M22.5 15l2.2 2.2M23.5 6l2-1M8.5 6l-2-1'),
   oval(INK.cream, 16, 12.8, 2.3),
   edged(fill(INK.yellow, 'M12 2.5h8l3.5 9.5h-15z'), INK.yellow, 1.2),
 );

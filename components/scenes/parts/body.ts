@@ -46,3 +46,10 @@ export const OUTFITS: Record<Outfit, { body: Part; legs: Part; sleeve?: Cloth; t
     trouserLeg: [INK.purple, 0.65],
   },
 };
+
+export const openPaw = perAnimal(({ paws, belly }) => [
+  line(paws, 5, 'M11 17L8.5 7M15.5 16V4.5M20 17l2.5-10M10 22l-5.5-5'),
+  oval(paws, 15.5, 20.5, 8.5, 9),
+  oval(belly, 15.5, 21, 4.6, 4),
+  dots(belly, 2.6, '8.8 8, 15.5 5.6, 22.2 8'),
+]);

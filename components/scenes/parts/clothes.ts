@@ -1,3 +1,4 @@
+import { onBrow } from './looks';
 import { box, dots, draw, edged, fill, INK, line, oval } from './pen';
 
 export const shirt = draw(
@@ -69,7 +70,7 @@ export const pyjamaTrousers = draw(
   line(INK.lilac, 1.7, 'M8 7l-1 17M12.5 7l-1 17M24 7l1 17M19.5 7l1 17'),
 );
 
-export const nightcap = draw(
+export const nightcap = onBrow(
   fill(INK.purple, 'M4 22Q6 6 17 6q9 0 12 12l-2.5 1q-2-4-4.5-5l2 8z'),
   dots(INK.yellow, 1.8, '11 14, 17 10, 17 16, 23 11'),
   line(INK.lilac, 4, 'M4.5 23q9.5-3 19 0'),
@@ -81,4 +82,8 @@ export const washingMachine = draw(
   line(INK.steel, 0.7, 'M3.5 7.5h25M7 4.6h5'),
   dots(INK.teal, 2.4, '21 4.6, 25 4.6'),
   edged(oval(INK.water, 16, 19, 8.4), INK.steel, 2),
+);
+
+export const snowflake = draw(
+  line(INK.water, 2.4, 'M16 2v28M4 9l24 14M28 9L4 23M12 4l4 4 4-4M12 28l4-4 4 4'),
 );

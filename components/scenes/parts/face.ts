@@ -40,6 +40,7 @@ export const openMouth = perAnimal(({ mouth }, middle) => [
 ]);
 
 export const teeth = perAnimal(({ mouth }, middle) => [
-  edged(fill(INK.white, `M${middle - 5.5} ${mouth - 2}h11q0 5-5.5 5t-5.5-5z`), LIPS, 0.8),
-  line(INK.steel, 0.3, `M${middle} ${mouth - 1.4}v3.8m-2.6-3.8v3.2m5.2-3.2v3.2m-7-1.5h8.8`),
+  edged(fill(LIPS, `M${middle - 5} ${mouth - 2.2}q5 1 10 0-.5 5.4-5 5.4t-5-5.4z`), LIPS, 0.8),
+  fill(INK.white, `M${middle - 4.7} ${mouth - 1.9}q4.7 1 9.4 0l-.7 2.4q-4 1.2-8 0z`),
+  line(INK.sky, 0.25, `M${middle} ${mouth - 1.2}v2.1m-2.3-2.2v2m4.6-2v2`),
 ]);

@@ -60,10 +60,10 @@ export const spaghetti = draw(
   edged(fill(INK.white, 'M1 19.5h30q-2 4-7 4H8q-5 0-7-4z')),
 );
 
-export const glass = draw(edged(faint(fill(INK.white, 'M7 4h18l-1.5 25h-15z'), 0.75), INK.steel, 1));
+export const glass = draw(edged(faint(fill(INK.white, 'M7 4h18l-1.5 25h-15z'), 0.9), INK.steel, 1));
 /** Stands on the middle of the canvas, so that it drains downwards. */
 export const water = draw(fill(INK.water, 'M10 2h12l-.3 14H10.3z'), line(INK.white, 0.9, 'M12.5 5v8'));
-export const straw = draw(line(INK.red, 2, 'M6 4l10 1q2 .3 2.2 2.5L20 29'));
+export const straw = draw(line(INK.red, 2, 'M4 6l15-2q3-.4 3.4 3L26 27'));
 
 export const medicineBottle = draw(
   fill(INK.pink, 'M12 6h8v3q5 1 5 5v14q0 3-3 3H10q-3 0-3-3V14q0-4 5-5z'),
@@ -81,7 +81,7 @@ export const lunchBoxBase = draw(
 /** Hinged on the middle of the canvas. */
 export const lunchBoxLid = draw(
   line(INK.amber, 1.5, 'M12 4V1.2h8V4'),
-  edged(box('#9BE8DF', 3, 4, 26, 12, 2.5), INK.teal, 1.5),
+  edged(box(INK.mint, 3, 4, 26, 12, 2.5), INK.teal, 1.5),
 );
 
 export const fishBowl = draw(
@@ -94,7 +94,7 @@ export const fishBowl = draw(
 
 export const goldfish = draw(
   fill('#FF6723', 'M20 16l10-8q-2 8 0 16zM10 9q5-6 9 2z'),
-  oval('#FF822D', 13, 16, 11, 8),
+  oval(INK.orange, 13, 16, 11, 8),
   oval(INK.white, 8, 14, 2.8),
   oval(INK.black, 7.6, 14, 1.5),
 );
@@ -108,3 +108,11 @@ export const fishFood = draw(
 export const flakes = draw(dots(INK.wood, 6, '9 8, 22 13, 13 23'));
 
 export const steam = draw(line(INK.steel, 2.6, 'M11 28q-5-6 0-12t0-12M22 28q-5-6 0-12t0-12'));
+
+export const dinnerTable = draw(
+  line(INK.wood, 2, 'M5.5 18v2M26.5 18v2'),
+  box(INK.purple, 1, 13, 30, 5.6, 1),
+  line(INK.lilac, 1.2, 'M1 15.8h30M6 13v5.6m5 0V13m5 0v5.6m5 0V13m5 0v5.6', 'butt'),
+);
+
+export const meatball = draw(oval(INK.brown, 16, 16, 13), line(INK.yellow, 5, 'M5 12q12 10 23 2'));

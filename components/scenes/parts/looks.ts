@@ -34,3 +34,12 @@ export function perAnimal(shapes: (look: Look, middle: number) => string[]): (an
   const drawn: Partial<Record<Animal, Drawing>> = {};
   return (animal) => (drawn[animal] ??= draw(...shapes(LOOKS[animal], middleOf(animal))));
 }
+
+/** Hair or a hat, shifted to clear each animal's eyes. */
+export function onBrow(...shapes: string[]): (animal: Animal) => Drawing {
+  return perAnimal(({ eyes: [, y] }) => [
+    `<g transform="translate(0 ${(y - 16) * 0.625})">`,
+    ...shapes,
+    '</g>',
+  ]);
+}

@@ -4,11 +4,13 @@ import type { Drawing } from '@/components/art/Art';
 export const INK = {
   red: '#F8514F',
   darkRed: '#D22F4B',
+  orange: '#FF822D',
   amber: '#FFB02E',
   yellow: '#FCD53F',
   cream: '#FFE9B8',
   lime: '#86D72F',
   green: '#44A83B',
+  mint: '#9BE8DF',
   teal: '#14BDB4',
   darkTeal: '#0C9494',
   sky: '#AEDDFF',

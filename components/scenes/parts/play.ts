@@ -41,8 +41,9 @@ export const desk = draw(
 );
 
 export const path = draw(
-  box(INK.lime, 1, 10, 31, 13, 5),
-  fill(INK.cream, 'M18.5 10h4.4q1 9-6 13H6q-4 0-5-4 16-1 17.5-9z'),
+  box(INK.lime, 8, 10, 24, 9, 3),
+  line(INK.cream, 4.4, 'M23 12q0 6.5-18 8.5'),
+  dots(INK.pink, 1.5, '28 14, 30 16.5, 26 17'),
 );
 
 export const sand = draw(fill('#F6CF7D', 'M1 18q2-5 15-5t15 5q-15 3-30 0z'));

@@ -25,6 +25,7 @@ import { script } from '@/components/scenes/script';
 import { at, move } from '@/components/scenes/stage';
 
 const SIT_UP = [9, 9, 9, 0, 0, 0, 0, 4];
+const STRETCH = [0.5, 0.5, 0.5, 0.8, 1, 1, 1, 0.6];
 const PULL = [22, 20, 10, 1, 0, 0, 0, 0];
 const LAMP_ON = [1, 1, 1, 1, 1, 0, 0, 0, 0, 0, 0, 0];
 
@@ -36,8 +37,8 @@ export const BEDTIME = {
     ),
     at(headboard, 42, 60, 76),
     at(pillow, 42, 56, 50),
-    move({ y: SIT_UP, turn: [-90, -90, -90, -20, 6, -4, 6, -50] }, me.leftArm(13, 48)),
-    move({ y: SIT_UP, turn: [90, 90, 90, 20, -6, 4, -6, 50] }, me.rightArm(71, 48)),
+    move({ y: SIT_UP, turn: [-90, -90, -90, -20, 6, -4, 6, -50], scale: STRETCH }, me.leftArm(9, 53)),
+    move({ y: SIT_UP, turn: [90, 90, 90, 20, -6, 4, -6, 50], scale: STRETCH }, me.rightArm(75, 53)),
     move({ y: SIT_UP }, me.body, me.face),
     move({ y: SIT_UP, opacity: [1, 1, 1, 1, 1, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 1] }, me.shutEyes),
     at(quilt, 42, 83, 66),
@@ -56,7 +57,7 @@ export const BEDTIME = {
     ),
     move({ x: PULL, turn: [0, 0, 0, 0, 50, 35, 55, 10] }, me.leftArm(39, 63)),
     move({ x: PULL, turn: [0, 0, 0, 0, 0, -40, 0, -30] }, me.rightArm(60, 63)),
-    glint(86, 30, 14, 0.2),
+    glint(20, 28, 15, 0.2),
   ]),
   story: script({ seconds: 4, still: 0, head: [50, 29, 54], wears: 'pyjamas' }, (me) => [
     me.body,
@@ -71,24 +72,26 @@ export const BEDTIME = {
     move(drift(6, -30, 0.55), at(star, 83, 50, 15)),
     move(drift(-6, -30, 0.25), at(sparkle, 16, 50, 13)),
   ]),
-  cuddle: script({ seconds: 4, still: 0.4, head: [64, 50, 38], wears: 'pyjamas' }, (me) => {
-    const grownUp = placeActor(38, 34, 60, 'fur');
+  cuddle: script({ seconds: 4, still: 0.4, head: [70, 51, 36], wears: 'pyjamas' }, (me) => {
+    const grownUp = placeActor(35, 33, 56, 'clothes');
     return [
-      grownUp.rightArm(80, 72),
+      grownUp.rightArm(83, 74),
+      grownUp.leftLeg(21, 89),
+      grownUp.rightLeg(46, 90),
       grownUp.body,
       move({ turn: [2, 10, 10, 6] }, grownUp.face, grownUp.happyEyes),
       move(
-        { x: [4, 0, 0, 1], turn: [0, -9, -9, -4] },
+        { x: [5, 1, 1, 3], turn: [0, -9, -9, -4] },
         me.body,
-        me.leftLeg(57, 92),
-        me.rightLeg(72, 92),
-        me.leftArm(42, 68),
+        me.leftLeg(64, 92),
+        me.rightLeg(78, 92),
+        me.leftArm(50, 66),
         me.face,
         me.happyEyes,
       ),
-      move({ turn: [14, 0, 0, 4] }, grownUp.leftArm(60, 81)),
-      move(drift(4, -18, 0.05), at(heart, 80, 28, 22)),
-      move(drift(-2, -22, 0.8), at(heart, 10, 66, 13)),
+      move({ turn: [14, 0, 0, 4] }, grownUp.leftArm(65, 76)),
+      move(drift(4, -14, 0.05), at(heart, 78, 27, 22)),
+      move(drift(-2, -14, 0.9), at(heart, 10, 70, 13)),
     ];
   }),
   lightsOut: script({ seconds: 4.5, still: 0.2, head: [28, 42, 42], wears: 'pyjamas' }, (me) => [
@@ -103,12 +106,12 @@ export const BEDTIME = {
     move({ opacity: LAMP_ON.map((on) => 1 - on) }, me.shutEyes, at(star, 42, 12, 10)),
     at(moon, 20, 13, 19),
   ]),
-  bed: script({ seconds: 4.5, still: 0, head: [46, 49, 44], wears: 'pyjamas' }, (me) => [
+  bed: script({ seconds: 4.5, still: 0, head: [46, 45, 48], wears: 'pyjamas' }, (me) => [
     at(headboard, 46, 57, 84),
-    at(pillow, 46, 52, 56),
+    at(pillow, 46, 49, 60),
     move({ turn: [-9, -5], y: [0, -1] }, me.face, me.shutEyes),
     move({ scaleY: [1, 1.07], y: [0, -1] }, at(quilt, 46, 80, 74)),
-    at(moon, 20, 14, 21),
+    at(moon, 29, 13, 20),
     ...[0.25, 0.6, 0.92].map((lead) =>
       move({ ...drift(24, -28, lead), scale: [0.4, 0.6, 0.8, 1, 1.1, 1.2] }, at(snore, 61, 37, 16)),
     ),

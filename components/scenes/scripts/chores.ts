@@ -1,4 +1,5 @@
 import backpack from '@iconify-icons/fluent-emoji-flat/backpack';
+import cloud from '@iconify-icons/fluent-emoji-flat/cloud';
 import book from '@iconify-icons/fluent-emoji-flat/green-book';
 import pencil from '@iconify-icons/fluent-emoji-flat/pencil';
 import schoolhouse from '@iconify-icons/fluent-emoji-flat/school';
@@ -7,7 +8,6 @@ import teddy from '@iconify-icons/fluent-emoji-flat/teddy-bear';
 
 import type { Actor } from '@/components/scenes/actor';
 import { drift, sway, THROW, toss } from '@/components/scenes/effects';
-import type { Motion } from '@/components/scenes/motion';
 import { shirt, sock, washingMachine } from '@/components/scenes/parts/clothes';
 import { fishBowl, fishFood, flakes, goldfish } from '@/components/scenes/parts/kitchen';
 import {
@@ -24,12 +24,6 @@ import {
 import { script } from '@/components/scenes/script';
 import { at, move, type Layer, type Piece } from '@/components/scenes/stage';
 
-const WALK: Motion = { x: [-4, -1, 2, 5, 8, 11, 14, 17, 20, 23], opacity: [0, 1, 1, 1, 1, 1, 1, 1, 1, 0] };
-
-function stride(degrees: number): Motion {
-  return { ...WALK, turn: [0, degrees, 0, degrees, 0, degrees, 0, degrees, 0, degrees] };
-}
-
 /** Stands on the left and throws to the right. */
 function thrower(me: Actor): (Piece | Layer)[] {
   return [me.legs, me.leftArm(8, 69), me.body, me.face, move(THROW, me.rightArm(50, 52))];
@@ -43,7 +37,7 @@ export const CHORES = {
   ]),
   tidyUp: script({ seconds: 3.2, still: 0.47, head: [25, 33, 44], wears: 'clothes' }, (me) => [
     ...thrower(me),
-    at(ball, 82, 63, 21, 20),
+    move({ y: [0, 0, 0, 0, 0, 0, 1, -7, 0, 0] }, at(ball, 82, 63, 21, 20)),
     at(brick, 52, 63, 16, -20),
     move(toss(12, 20, 17), at(teddy, 56, 40, 36)),
     at(toyBox, 67, 78, 54),
@@ -72,26 +66,24 @@ export const CHORES = {
     move(sway(4, 6), me.rightArm(54, 33), at(fishFood, 62, 27, 25, 135)),
     me.face,
   ]),
-  school: script({ seconds: 4, still: 0.2, head: [30, 43, 40], wears: 'clothes' }, (me) => [
-    at(schoolhouse, 66, 36, 64),
-    at(path, 55, 78, 76),
-    move(stride(-50), me.leftLeg(18, 90)),
-    move(stride(50), me.rightLeg(42, 90)),
-    move(stride(-30), me.rightArm(53, 60)),
-    move(stride(3), at(backpack, 15, 68, 28, -8), me.body, me.leftArm(28, 76), me.face),
+  school: script({ seconds: 4, still: 0.05, head: [29, 41, 40], wears: 'clothes' }, (me) => [
+    at(path, 55, 77, 80),
+    at(schoolhouse, 70, 37, 56),
+    move(sway(28, 4), me.leftLeg(24, 91)),
+    move(sway(-28, 4), me.rightLeg(35, 91)),
+    move(sway(22, 4), me.rightArm(52, 62)),
+    move({ y: [0, -2], times: 8 }, at(backpack, 15, 67, 30, -8), me.body, me.leftArm(24, 75), me.face),
+    move(drift(-18, 0, 0.4), at(cloud, 38, 13, 20)),
   ]),
-  homework: script({ seconds: 4, still: 0.6, head: [44, 27, 50], wears: 'clothes' }, (me) => [
+  homework: script({ seconds: 4, still: 0.92, head: [52, 26, 50], wears: 'clothes' }, (me) => [
     me.body,
-    move({ turn: [2, 8] }, me.face),
-    at(desk, 50, 75, 90),
-    at(worksheet, 48, 74, 56),
-    move({ opacity: [0, 0.3, 1, 1, 1, 1] }, at(letterC, 61, 74, 18)),
-    me.leftArm(23, 66),
-    move(
-      { x: [0, -4, -5, -3, 1, 2], y: [-5, -5, 0, 4, 3, -2], times: 2, lead: 0.45 },
-      at(pencil, 77, 62, 32, -8),
-      me.rightArm(77, 60),
-    ),
+    at(desk, 50, 76, 88),
+    at(worksheet, 46, 75, 56),
+    move({ opacity: [1, 0, 0.3, 1, 1, 1, 1, 1] }, at(letterC, 59, 75, 18)),
+    me.leftArm(27, 61),
+    move({ turn: [0, 8, 16, 20, 12, 2], times: 2 }, me.rightArm(79, 58)),
+    move({ x: [0, -4, -6, -4, 0, 1], y: [-4, -4, 0, 4, 3, -2], times: 2 }, at(pencil, 75, 62, 30, -6)),
+    move({ turn: [-2, 6] }, me.face),
   ]),
   anything: script({ seconds: 4, still: 0.65, head: [27, 33, 46], wears: 'clothes' }, (me) => [
     at(clipboard, 71, 58, 62),

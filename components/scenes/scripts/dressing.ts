@@ -1,5 +1,4 @@
 import moon from '@iconify-icons/fluent-emoji-flat/crescent-moon';
-import leaf from '@iconify-icons/fluent-emoji-flat/maple-leaf';
 import star from '@iconify-icons/fluent-emoji-flat/star';
 
 import { drift, glint, sway, twinkle } from '@/components/scenes/effects';
@@ -13,6 +12,7 @@ import {
   pyjamaTrousers,
   shirt,
   shoe,
+  snowflake,
   sock,
   trousers,
   zip,
@@ -88,7 +88,7 @@ export const DRESSING = {
     at(hood, 50, 28, 53),
     me.face,
     move({ y: [24, 24, 24, 24, 24, 12, 0, 0, 0, 0], opacity: ZIPPED }, at(zipPull, 50, 57, 9)),
-    move({ ...drift(-4, 26, 0.7), turn: [-30, 30, -30, 30] }, at(leaf, 88, 20, 17)),
+    move({ ...drift(-4, 26, 0.75), turn: [-30, 30, -30, 30] }, at(snowflake, 88, 20, 17)),
   ]),
   pyjamas: script({ seconds: 4.5, still: 0.7, head: [48, 34, 46], wears: 'fur' }, (me) => [
     move(sway(8), at(moon, 85, 26, 24)),
@@ -96,15 +96,15 @@ export const DRESSING = {
     me.leftArm(22, 73),
     me.rightArm(74, 73),
     { ...me.body, y: 66, size: 38 },
+    me.face,
     move(
       { y: [7, 6, 0, 0, 0, 0, 0, 0, 0, 0], scaleY: [0.4, 0.5, 1, 1, 1, 1, 1, 1, 1, 1], opacity: WORN },
       at(pyjamaTrousers, 48, 83, 34),
     ),
     move(
       { y: [-40, -40, -40, -30, -6, 0, 0, 0, 0, 0], opacity: [0, 0, 0, 1, 1, 1, 1, 1, 1, 0] },
-      at(pyjamaTop, 48, 66, 60),
+      at(pyjamaTop, 48, 67, 58),
     ),
-    me.face,
     move(
       { y: [-6, -6, -6, -6, -6, -6, 0, 0, 0, 0], opacity: [0, 0, 0, 0, 0, 0, 1, 1, 1, 0] },
       at(nightcap, 52, 14, 36, 6),

@@ -1,4 +1,4 @@
-import broccoli from '@iconify-icons/fluent-emoji-flat/broccoli';
+import banana from '@iconify-icons/fluent-emoji-flat/banana';
 import apple from '@iconify-icons/fluent-emoji-flat/red-apple';
 import heart from '@iconify-icons/fluent-emoji-flat/red-heart';
 import sandwich from '@iconify-icons/fluent-emoji-flat/sandwich';
@@ -9,10 +9,12 @@ import { drop } from '@/components/scenes/parts/bathroom';
 import {
   cerealBowl,
   cerealSpoon,
+  dinnerTable,
   fork,
   glass,
   lunchBoxBase,
   lunchBoxLid,
+  meatball,
   medicineBottle,
   milk,
   plate,
@@ -49,20 +51,20 @@ export const EATING = {
   ]),
   dinner: script({ seconds: 3.4, still: 0.25, head: [52, 32, 56], wears: 'clothes' }, (me) => [
     me.body,
-    at(tablecloth, 50, 78, 78),
-    at(spaghetti, 44, 76, 52),
-    ...takeBite(me, at(fork, 61, 68, 28), at(broccoli, 48, 66, 15, -70)),
-    move(drift(-3, -18, 0.2), at(steam, 22, 62, 20)),
+    at(dinnerTable, 50, 87, 82),
+    at(spaghetti, 38, 70, 56),
+    ...takeBite(me, at(fork, 61, 68, 28), at(meatball, 48, 68, 10)),
+    move(drift(-3, -18, 0.2), at(steam, 17, 58, 18)),
   ]),
-  drink: script({ seconds: 4, still: 0.1, head: [38, 35, 60], wears: 'clothes' }, (me) => [
+  drink: script({ seconds: 4, still: 0.1, head: [37, 35, 60], wears: 'clothes' }, (me) => [
+    me.leftArm(13, 80),
     me.body,
     move({ scaleX: [1, 1.05], times: 5 }, me.face, me.happyEyes),
-    me.rightArm(83, 76),
-    at(glass, 70, 73, 48),
-    at(straw, 60, 70, 56, -8),
-    move({ scaleY: [1, 0.95, 0.75, 0.55, 0.35, 0.12, 0.12] }, at(water, 70, 91, 58)),
-    me.leftArm(55, 80),
-    move({ y: [0, -4], times: 2 }, at(drop, 82, 32, 18)),
+    at(glass, 75, 72, 48),
+    at(straw, 60, 68, 56),
+    move({ scaleY: [1, 0.95, 0.75, 0.55, 0.35, 0.12, 0.12] }, at(water, 75, 90, 58)),
+    me.rightArm(62, 79),
+    move({ y: [0, -4], times: 2 }, at(drop, 82, 30, 20)),
   ]),
   medicine: script({ seconds: 4, still: 0.25, head: [54, 33, 56], wears: 'clothes' }, (me) => [
     me.body,
@@ -71,16 +73,16 @@ export const EATING = {
     at(medicineBottle, 21, 70, 48),
     move({ scale: [0.3, 0.3, 0.3, 0.3, 1, 1], opacity: [0, 0, 0, 0, 1, 1] }, at(heart, 88, 28, 16)),
   ]),
-  lunchBox: script({ seconds: 4, still: 0.47, head: [26, 26, 44], wears: 'clothes' }, (me) => [
+  lunchBox: script({ seconds: 4, still: 0.45, head: [24, 28, 44], wears: 'clothes' }, (me) => [
     me.legs,
-    me.leftArm(9, 62),
+    me.leftArm(8, 64),
     me.body,
     me.face,
-    move(THROW, me.rightArm(51, 44)),
-    move({ scaleY: [0.3, 1, 1, 1, 1, 1, 1, 1, 1, 0.3] }, at(lunchBoxLid, 60, 73, 66)),
-    move({ y: [14, 0, 0, 0, 0, 0, 0, 0, 0, 14] }, at(sandwich, 49, 65, 32)),
-    move(toss(20, 29, 14), at(apple, 56, 36, 23)),
-    at(lunchBoxBase, 60, 84, 66),
+    move({ scaleY: [0.3, 1, 1, 1, 1, 1, 1, 1, 1, 0.3] }, at(lunchBoxLid, 65, 75, 60)),
+    move(THROW, me.rightArm(50, 44)),
+    move({ y: [15, 0, 0, 0, 0, 0, 0, 0, 0, 15] }, at(banana, 66, 63, 26), at(sandwich, 53, 65, 30)),
+    move(toss(24, 32, 14), at(apple, 56, 36, 23)),
+    at(lunchBoxBase, 65, 84, 60),
   ]),
   setTable: script({ seconds: 4.5, still: 0.75, head: [50, 24, 46], wears: 'clothes' }, (me) => [
     me.body,

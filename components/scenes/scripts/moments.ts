@@ -91,7 +91,8 @@ export const MOMENTS = {
     move(sway(20), at(sun, 75, 20, 32)),
     move({ x: [0, 8] }, at(cloud, 60, 22, 24)),
     at(hammockPosts, 50, 54, 96),
-    move({ y: [0, 2], turn: [0, 14, 0, 14] }, me.forearm([60, 70], [73, 52])),
+    move({ y: [0, 2], turn: [0, 14, 0, 14] }, me.forearm([60, 70], [72, 51])),
+    move({ y: [0, 2] }, me.forearm([62, 73], [81, 55])),
     move(
       { y: [0, 2] },
       { ...me.body, x: 52, y: 66, turn: -65 },

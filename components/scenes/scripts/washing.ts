@@ -1,4 +1,3 @@
-import toiletPaper from '@iconify-icons/fluent-emoji-flat/roll-of-paper';
 import soap from '@iconify-icons/fluent-emoji-flat/soap';
 import sun from '@iconify-icons/fluent-emoji-flat/sun';
 
@@ -23,14 +22,16 @@ import {
   sunCreamBottle,
   tap,
   toiletBowl,
+  toiletPaper,
   toothbrush,
   toothpaste,
   towel,
   towelWrap,
   tub,
 } from '@/components/scenes/parts/bathroom';
+import { openPaw } from '@/components/scenes/parts/body';
 import { script } from '@/components/scenes/script';
-import { at, move } from '@/components/scenes/stage';
+import { at, mirror, move } from '@/components/scenes/stage';
 
 const RUB: Motion = { x: [0, 3, 0, -3], y: [-3, 0, 3, 0], times: 4 };
 
@@ -45,57 +46,68 @@ export const WASHING = {
     me.rightArm(63, 57),
     move(sway(4), me.face),
   ]),
-  washHands: script({ seconds: 3, still: 0, head: [38, 26, 46], wears: 'clothes' }, (me) => [
+  washHands: script({ seconds: 3, still: 0, head: [25, 33, 44], wears: 'clothes' }, (me) => [
+    me.legs,
     me.body,
+    me.leftArm(44, 68),
+    me.rightArm(62, 68),
     me.face,
-    move({ scaleX: [1, 0.7], times: 8 }, at(stream, 67, 63, 34)),
-    at(tap, 74, 53, 52),
-    at(basin, 50, 87, 84),
-    at(soap, 17, 69, 19, 40),
-    move(sway(9, 5), me.rightArm(67, 63)),
-    move(sway(-7, 5), me.leftArm(55, 68)),
-    move({ scale: [1, 0.75], turn: [8, -8], times: 5 }, at(foam, 63, 71, 19)),
-    ...bubbles(80, 36, 28),
+    at(basin, 62, 85, 66),
+    move({ scaleX: [1, 0.7], times: 8 }, at(stream, 61, 52, 50)),
+    at(tap, 70, 22, 42),
+    move({ y: [0, -3, 0, 3], turn: [0, -8, 0, 8], times: 4 }, mirror(at(openPaw, 73, 60, 32, -4))),
+    move({ y: [0, 3, 0, -3], turn: [0, -8, 0, 8], times: 4 }, at(openPaw, 49, 60, 32, 4)),
+    move({ scale: [1, 0.8], turn: [8, -8], times: 4 }, at(foam, 61, 70, 21)),
+    at(soap, 84, 75, 18, 40),
+    ...bubbles(88, 58, 26),
   ]),
-  washFace: script({ seconds: 4, still: 0.05, head: [50, 36, 66], wears: 'fur' }, (me) => [
-    { ...me.body, y: 70, size: 46 },
+  washFace: script({ seconds: 4, still: 0.05, head: [50, 32, 62], wears: 'clothes' }, (me) => [
+    { ...me.body, y: 64, size: 44 },
+    me.leftArm(26, 76),
     me.face,
     me.shutEyes,
-    move({ opacity: [1, 1, 0.5, 0, 0, 0] }, at(mud, 33, 48, 14)),
-    at(basin, 50, 88, 80),
+    move({ opacity: [1, 1, 0.5, 0, 0, 0] }, at(mud, 34, 45, 14)),
+    at(basin, 50, 87, 70),
     move(
-      { turn: [0, -8, -46, -34, -46, -20, 4, -8] },
-      me.forearm([62, 76], [69, 55]),
-      at(flannel, 69, 46, 30, 14),
+      { turn: [0, -8, -50, -36, -50, -20, 4, -8] },
+      me.forearm([63, 70], [69, 54]),
+      at(flannel, 69, 44, 28, 14),
+      me.forearm([66, 62], [70, 51]),
+      at(foam, 59, 34, 13),
     ),
     move(drift(-9, 26, 0.3, 2), at(drop, 17, 42, 12)),
-    move(drift(-6, 26, 0.05, 2), at(drop, 14, 28, 9)),
-    move(drift(6, 26, 0.5, 2), at(drop, 86, 44, 11)),
+    move(drift(-6, 26, 0.15, 2), at(drop, 14, 24, 9)),
+    move(drift(4, 26, 0.5, 2), at(drop, 88, 44, 11)),
   ]),
-  brushTeeth: script({ seconds: 3, still: 0, head: [46, 36, 68], wears: 'fur' }, (me) => [
-    { ...me.body, y: 76, size: 50 },
+  brushTeeth: script({ seconds: 3, still: 0, head: [46, 34, 66], wears: 'clothes' }, (me) => [
+    me.body,
     me.face,
     me.teeth,
-    at(toothpaste, 16, 79, 32, -10),
-    move({ scale: [1, 0.7], times: 3 }, at(foam, 33, 60, 14)),
+    at(toothpaste, 16, 78, 34, -10),
+    move({ scale: [1, 0.7], times: 3 }, at(foam, 34, 58, 13)),
     move(
-      { x: [2, -7], turn: [0, 3], times: 7 },
-      at(toothbrush, 67, 68, 56, 10),
-      me.forearm([63, 82], [78, 71]),
+      { x: [1, -7], turn: [0, 3], times: 7 },
+      at(toothbrush, 69, 64, 56, 8),
+      me.forearm([66, 78], [81, 67]),
     ),
-    ...bubbles(16, 58, 40),
-    glint(87, 24, 16),
+    ...bubbles(14, 58, 40),
+    glint(88, 26, 16),
   ]),
-  combHair: script({ seconds: 4, still: 0.42, head: [50, 46, 54], wears: 'clothes' }, (me) => [
-    me.body,
+  combHair: script({ seconds: 4, still: 0.02, head: [49, 47, 52], wears: 'clothes' }, (me) => [
     at(handMirror, 15, 62, 36, -10),
     me.leftArm(19, 78),
-    me.rightArm(82, 62),
+    me.body,
+    me.rightArm(78, 60),
     me.face,
-    at(neatHair, 50, 28, 32),
-    move({ scale: [1, 1, 0.85, 0.6, 0.6, 0.6], opacity: [1, 1, 1, 0, 0, 0] }, at(messyHair, 50, 25, 36)),
-    move({ turn: [-12, 12], times: 3 }, me.forearm([82, 62], [80, 27]), at(comb, 61, 22, 50, 16)),
-    glint(18, 24, 15, 0.2),
+    at(neatHair, 49, 28, 31),
+    move({ scale: [1, 1, 0.85, 0.6, 0.6, 0.6], opacity: [1, 1, 1, 0, 0, 0] }, at(messyHair, 49, 26, 36)),
+    move(
+      { turn: [8, -16], times: 4 },
+      me.forearm([78, 60], [79, 37]),
+      at(comb, 64, 28, 48, 36),
+      at(openPaw, 79, 37, 15, -20),
+    ),
+    glint(18, 26, 15),
   ]),
   sunCream: script({ seconds: 4, still: 0, head: [48, 44, 54], wears: 'fur' }, (me) => [
     move({ ...sway(20), scale: [1, 1.08] }, at(sun, 79, 20, 36)),
@@ -124,7 +136,9 @@ export const WASHING = {
     move(sway(20, 3), me.leftArm(27, 60)),
     move(sway(20, 3), me.rightArm(67, 60)),
     move(sway(6, 3), me.face, me.happyEyes),
-    move({ scale: [1, 0.8], times: 3 }, at(foam, 48, 77, 20)),
+    move({ scale: [1, 0.8], times: 3 }, at(foam, 35, 68, 13)),
+    at(foam, 27, 89, 15),
+    at(foam, 67, 90, 13),
     ...[0.17, 0.5, 0.84].map((lead) =>
       move({ ...drift(0, 16, lead, 3), scaleX: [0.8, 1, 1.2, 1.4, 1.6, 1.8] }, at(spray, 47, 25, 58)),
     ),
