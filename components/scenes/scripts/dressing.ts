@@ -92,7 +92,7 @@ export const DRESSING = {
   ]),
   pyjamas: script({ seconds: 4.5, still: 0.7, head: [48, 34, 46], wears: 'fur' }, (me) => [
     move(sway(8), at(moon, 85, 26, 24)),
-    { ...me.legs, y: 88 },
+    { ...me.legs, y: 87 },
     me.leftArm(22, 73),
     me.rightArm(74, 73),
     { ...me.body, y: 66, size: 38 },
@@ -107,7 +107,7 @@ export const DRESSING = {
     ),
     move(
       { y: [-6, -6, -6, -6, -6, -6, 0, 0, 0, 0], opacity: [0, 0, 0, 0, 0, 0, 1, 1, 1, 0] },
-      at(nightcap, 52, 14, 36, 6),
+      at(nightcap, 51, 16, 33, 6),
     ),
     twinkle(at(star, 14, 34, 14), 0.6),
   ]),
