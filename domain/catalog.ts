@@ -12,6 +12,10 @@ export const ANIMALS = [
 ] as const;
 export type Animal = (typeof ANIMALS)[number];
 
+/** A child's `themeId` and `gradientId` are positions in these lists. */
+export const THEME_KEYS = ['ocean', 'forest', 'berry', 'grape', 'lagoon', 'pebble'] as const;
+export const GRADIENT_KEYS = ['sunrise', 'meadow', 'blossom', 'lavender', 'seaside', 'cloud'] as const;
+
 export const REWARD_PICTURES = [
   'gift',
   'bicycle',
