@@ -1,7 +1,13 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { ReminderContent, ReminderScheduler, ReminderStatus, ReminderTap } from './reminderScheduler';
+import {
+  type ReminderContent,
+  reminderId,
+  type ReminderScheduler,
+  type ReminderStatus,
+  type ReminderTap,
+} from './reminderScheduler';
 
 // Android fixes a channel's sound when it is created, so the sound setting chooses between two.
 const SOUND_CHANNEL = 'reminders';
@@ -82,7 +88,7 @@ export const expoReminderScheduler: ReminderScheduler = {
     if (!message) throw new Error(`No reminder text was set for routine ${routineId}`);
 
     return Notifications.scheduleNotificationAsync({
-      identifier: `${routineId}-${weekday}`,
+      identifier: reminderId(routineId, weekday),
       content: {
         title: message.title,
         body: message.body,

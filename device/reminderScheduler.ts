@@ -13,6 +13,9 @@ export interface ReminderContent {
   messages: (ReminderTap & { title: string; body: string })[];
 }
 
+/** The identifier under which a scheduler holds a reminder. */
+export const reminderId = (routineId: string, weekday: number): string => `${routineId}-${weekday}`;
+
 export interface ReminderScheduler {
   requestPermission(): Promise<ReminderStatus>;
   /**

@@ -1,0 +1,64 @@
+import type { Sql, SqlValue } from './database';
+
+type Table =
+  | 'ActivityTemplate'
+  | 'Child'
+  | 'Goal'
+  | 'ItemResult'
+  | 'RewardClaim'
+  | 'Routine'
+  | 'RoutineItem'
+  | 'RoutineRun'
+  | 'ScheduledNotification'
+  | 'Settings'
+  | 'StarLedger';
+
+type Columns<Row> = { [Column in keyof Row]: SqlValue | boolean };
+
+const FLAGS = ['active', 'paused', 'archived', 'excused', 'onTime', 'soundOn', 'gateOn', 'harderGate'];
+
+/** Matches a list that is bound as one JSON parameter. */
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+export async function selectRows<Row>(sql: Sql, query: string, ...params: SqlValue[]): Promise<Row[]> {
+  const rows = await sql.getAllAsync<Record<string, SqlValue | boolean>>(query, params);
+  for (const row of rows) {
+    for (const flag of FLAGS) if (typeof row[flag] === 'number') row[flag] = row[flag] === 1;
+  }
+  return rows as Row[];
+}
+
+/** Inserts rows, or updates those whose id exists. They travel as JSON, so any number is one statement. */
+export async function putRows<Row extends Columns<Row>>(sql: Sql, table: Table, rows: Row[]): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]) as (keyof Row & string)[];
+  const updates = columns
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
+  await sql.runAsync(
+    `INSERT INTO ${table} (${columns.join()})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
+    [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
+  );
+}
+
+export async function updateRow<Changes extends Columns<Changes>>(
+  sql: Sql,
+  table: Table,
+  id: string | number,
+  changes: Changes,
+): Promise<void> {
+  const updates = Object.keys(changes).map((column) => `${column} = ?1 ->> '${column}'`);
+  await sql.runAsync(`UPDATE ${table} SET ${updates.join()} WHERE id = ?2`, [JSON.stringify(changes), id]);
+}
+
+export async function deleteRows(sql: Sql, table: Table, ids: string[]): Promise<void> {
+  if (ids.length > 0) await sql.runAsync(`DELETE FROM ${table} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
+}
+
+export async function deleteEveryRow(sql: Sql): Promise<void> {
+  // Every other table hangs from one of these.
+  for (const table of ['Child', 'ActivityTemplate', 'Settings'])
+    await sql.runAsync(`DELETE FROM ${table}`, []);
+}

@@ -1,0 +1,73 @@
+import type { RunChange, Span } from '@/domain/catchUp';
+import { groupedBy, sortedBy } from '@/domain/lists';
+import type { Period } from '@/domain/reports';
+import { isStarted } from '@/domain/runs';
+import type { LocalDate, Run, RunRecord, Step } from '@/domain/types';
+
+import type { Sql, SqlValue } from './database';
+import { deleteRows, IN_LIST, putRows, selectRows } from './rows';
+
+async function selectRuns(sql: Sql, where: string, ...params: SqlValue[]): Promise<Run[]> {
+  const runs = await selectRows<RunRecord>(sql, `SELECT * FROM RoutineRun WHERE ${where}`, ...params);
+  const steps = await selectRows<Step>(
+    sql,
+    `SELECT * FROM ItemResult WHERE runId ${IN_LIST} ORDER BY runId, position`,
+    JSON.stringify(runs.filter(isStarted).map((run) => run.id)),
+  );
+  const byRun = groupedBy(steps, (step) => step.runId);
+  return runs.map((run) => ({ ...run, steps: byRun.get(run.id) ?? [] }));
+}
+
+export const selectRun = async (sql: Sql, runId: string): Promise<Run | undefined> =>
+  (await selectRuns(sql, 'id = ?', runId))[0];
+
+export const selectRunsIn = (sql: Sql, { first, last }: Period): Promise<Run[]> =>
+  // Naming the children lets SQLite use its index on child and date.
+  selectRuns(sql, 'childId IN (SELECT id FROM Child) AND date BETWEEN ? AND ?', first, last);
+
+/** For each routine, the date of its latest run up to `today` that was made from its present revision. */
+export const selectLastRunDates = (
+  sql: Sql,
+  today: LocalDate,
+): Promise<{ id: string; date: LocalDate | null }[]> =>
+  selectRows(
+    sql,
+    `SELECT id, (
+       SELECT max(date) FROM RoutineRun WHERE routineId = Routine.id AND routineRevision = revision AND date <= ?
+     ) AS date FROM Routine`,
+    today,
+  );
+
+/** The runs inside each routine's span, and earlier ones that are still open or have a step running. */
+export const selectRunsToCatchUp = (sql: Sql, spans: Span[], today: LocalDate): Promise<Run[]> =>
+  selectRuns(
+    sql,
+    `id IN (
+       SELECT run.id FROM json_each(?) span CROSS JOIN RoutineRun run
+         ON routineId = span.value ->> 0 AND date BETWEEN span.value ->> 1 AND span.value ->> 2
+       UNION ALL SELECT id FROM RoutineRun WHERE state IN ('notStarted', 'inProgress') AND date < ?
+       UNION ALL SELECT runId FROM ItemResult WHERE state = 'running'
+     )`,
+    JSON.stringify(spans.map((span) => [span.routine.id, span.firstDate, span.lastDate])),
+    today,
+  );
+
+export async function applyRunChanges(sql: Sql, changes: RunChange[]): Promise<void> {
+  const removed = changes.flatMap(({ before, after }) => (before && !after ? [before.id] : []));
+  const kept = changes.flatMap(({ after }) => after ?? []);
+  const changedSteps = changes.flatMap(
+    ({ before, after }) => after?.steps.filter((step) => step !== before?.steps[step.position]) ?? [],
+  );
+  await deleteRows(sql, 'RoutineRun', removed);
+  await putRows(
+    sql,
+    'RoutineRun',
+    kept.map(({ steps, ...record }) => record),
+  );
+  // The running step goes last, as the schema allows a run only one at any moment.
+  await putRows(
+    sql,
+    'ItemResult',
+    sortedBy(changedSteps, (step) => Number(step.state === 'running')),
+  );
+}
