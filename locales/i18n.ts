@@ -1,0 +1,23 @@
+import { createInstance } from 'i18next';
+
+import type { Language } from '@/domain/types';
+
+import en from './en.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** The type makes a missing translation a compile error. */
+const resources: Record<Language, { translation: typeof en }> = {
+  en: { translation: en },
+  nl: { translation: en },
+  es: { translation: en },
+};
+
+export const i18n = createInstance();
+
+// React Native shows text as it is, so escaping would only garble names such as D'Arcy.
+void i18n.init({ resources, lng: 'en', initAsync: false, interpolation: { escapeValue: false } });
