@@ -1,0 +1,3 @@
+import { create } from 'zustand';
+
+export const useCurrentChildId = create<string | null>(() => null);
