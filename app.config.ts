@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { type ConfigPlugin, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 
 import englishPrompts from './locales/system/en.json';
+import { version } from './package.json';
 
 const APP_ID = 'app.starhop.mobile';
 const BUILD_NUMBER = 1;
@@ -57,7 +58,7 @@ const withOptionalCamera: ConfigPlugin = (config) =>
 const starhop: ExpoConfig = {
   name: 'Starhop',
   slug: 'starhop',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',

@@ -1,0 +1,89 @@
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goHome } from '@/app/navigation/places';
+import { Art, type Drawing } from '@/components/art/Art';
+import { PICTURES } from '@/components/art/pictures';
+import { Box } from '@/components/common/Box';
+import { Button } from '@/components/common/Button';
+import { Text } from '@/components/common/Text';
+import { GoalProgress } from '@/components/ui/GoalBar';
+import { GoalPicture } from '@/components/ui/GoalPicture';
+import { Message } from '@/components/ui/Message';
+import { PageBody } from '@/components/ui/Page';
+import { PageTitle } from '@/components/ui/PageTitle';
+import { RowText } from '@/components/ui/RowText';
+import { isAwaited, latestAnswers, starsNeeded } from '@/domain/rewards';
+import type { Goal, Profile } from '@/domain/types';
+import { useChild } from '@/hooks/useChild';
+import { usePerform } from '@/hooks/usePerform';
+import { askForReward } from '@/services/rewards';
+
+import { ChildPage } from './ChildPage';
+
+function Notice({ picture, text }: { picture: Drawing; text: string }): ReactElement {
+  return (
+    <Box row surface="tint" padding="medium" gap="medium">
+      <Art drawing={picture} size={40} />
+      <Text grow>{text}</Text>
+    </Box>
+  );
+}
+
+function ShelfGoal({ child, goal }: { child: Profile; goal: Goal }): ReactElement {
+  const { t } = useTranslation();
+  const perform = usePerform();
+  const needed = starsNeeded(goal, child.starBalance);
+  return (
+    <Box surface="card" padding="medium" gap="medium" role="group" aria-label={goal.rewardName}>
+      <Box row gap="medium">
+        <GoalPicture goal={goal} size={76} />
+        <RowText
+          title={goal.rewardName}
+          detail={needed > 0 ? t('shelf.needed', { count: needed }) : t('shelf.enough')}
+        />
+      </Box>
+      <GoalProgress goal={goal} starBalance={child.starBalance}>
+        <Art drawing={PICTURES.star} size={26} />
+      </GoalProgress>
+      {isAwaited(goal, child.claims) ? (
+        <Notice picture={PICTURES.hourglass} text={t('shelf.waiting')} />
+      ) : (
+        <Button
+          surface={needed > 0 ? 'outline' : 'filled'}
+          disabled={needed > 0}
+          picture={PICTURES.gift}
+          label={t('shelf.ask')}
+          onPress={() => perform(askForReward, goal.id)}
+        />
+      )}
+    </Box>
+  );
+}
+
+export function ShelfScreen(): ReactElement {
+  const { t } = useTranslation();
+  const child = useChild();
+  return (
+    <ChildPage child={child}>
+      <PageTitle title={t('home.rewards')} picture={<Art drawing={PICTURES.gift} size={40} />} />
+      <PageBody>
+        {latestAnswers(child.claims).map(({ id, state, rewardName: name }) =>
+          state === 'approved' ? (
+            <Notice key={id} picture={PICTURES.party} text={t('shelf.approved', { name })} />
+          ) : (
+            <Notice key={id} picture={PICTURES.heart} text={t('shelf.declined', { name })} />
+          ),
+        )}
+        {child.goals.map((goal) => (
+          <ShelfGoal key={goal.id} child={child} goal={goal} />
+        ))}
+        {child.goals.length === 0 && (
+          <Message picture={PICTURES.gift} title={t('shelf.empty')} text={t('shelf.emptyHint')} />
+        )}
+      </PageBody>
+      <Button icon={House} label={t('common.home')} onPress={goHome} />
+    </ChildPage>
+  );
+}

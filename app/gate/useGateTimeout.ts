@@ -1,0 +1,24 @@
+import { goHome } from '@/app/navigation/places';
+import { unlockHolds } from '@/domain/gate';
+import type { Instant } from '@/domain/types';
+import { useDevice } from '@/hooks/useDevice';
+import { useFamily } from '@/hooks/useFamily';
+import { useOnTick } from '@/hooks/useOnTick';
+import { unlockGate, useGate } from '@/stores/gate';
+
+/** Closes the open parent area when its unlock runs out. Gives what a touch in that area calls to extend it. */
+export function useGateTimeout(open: boolean): () => void {
+  const { clock } = useDevice();
+  const { settings, children } = useFamily();
+  const guarded = settings.gateOn && children.length > 0;
+  const hasRunOut = (now: Instant): boolean => guarded && !unlockHolds(useGate.getState().unlockedUntil, now);
+
+  useOnTick((now) => {
+    if (open && hasRunOut(now)) goHome();
+  });
+
+  return () => {
+    const now = clock.now();
+    if (!hasRunOut(now)) unlockGate(now);
+  };
+}

@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+export function useOnForeground(listener: () => void): void {
+  const notify = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') notify();
+    });
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import type { ParentNavigation } from '@/app/navigation/routes';
+import { Button } from '@/components/common/Button';
+import { SPACE } from '@/constants/layout';
+import { moved, withId } from '@/domain/lists';
+import { itemStartTimes } from '@/domain/routines';
+import { useFamily } from '@/hooks/useFamily';
+
+import { ItemRow } from './ItemRow';
+import { useEditor } from './useEditor';
+import type { RoutineFormState } from './useRoutineForm';
+
+interface ItemListProps {
+  form: RoutineFormState;
+  /** Scrolls along when an item is dragged to its edge. */
+  scroller: AnimatedRef<ScrollView>;
+}
+
+export function ItemList({ form: { plan, setItems }, scroller }: ItemListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<ParentNavigation>();
+  const { library } = useFamily();
+  const { animal } = useEditor().child;
+  const [arranging, setArranging] = useState(false);
+  const { items } = plan;
+  const startTimes = itemStartTimes(plan);
+  const forRoutine = { childId: plan.childId, routineId: plan.id };
+
+  return (
+    <>
+      {items.length > 0 && (
+        <Sortable.Grid
+          customHandle
+          data={items}
+          rowGap={SPACE.tiny}
+          overDrag="vertical"
+          activeItemScale={1.02}
+          dragActivationDelay={0}
+          itemEntering={null}
+          itemExiting={null}
+          scrollableRef={scroller}
+          onDragEnd={({ data }) => setItems(data)}
+          renderItem={({ item, index }) => {
+            const activity = withId(library, item.templateId);
+            return (
+              activity && (
+                <ItemRow
+                  item={item}
+                  activity={activity}
+                  animal={animal}
+                  startTime={startTimes[index] ?? plan.startTime}
+                  arranging={arranging}
+                  onEdit={() => navigation.navigate('ActivityEditor', { ...forRoutine, item })}
+                  first={index === 0}
+                  last={index === items.length - 1}
+                  onMove={(places) => setItems(moved(items, index, index + places))}
+                  onRemove={() => setItems(items.filter((other) => other.id !== item.id))}
+                />
+              )
+            );
+          }}
+        />
+      )}
+      <Button
+        icon={Plus}
+        label={t('routine.addActivity')}
+        onPress={() => navigation.navigate('Library', forRoutine)}
+      />
+      {items.length > 0 && (
+        <Button
+          icon={arranging ? Check : ArrowUpDown}
+          label={t(arranging ? 'routine.stopArranging' : 'routine.arrange')}
+          onPress={() => setArranging(!arranging)}
+        />
+      )}
+    </>
+  );
+}
