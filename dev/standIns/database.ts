@@ -1,0 +1,39 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
+import type { Connection } from '@/db/database';
+import { connectExpoDatabase, DATABASE_NAME } from '@/device/expoDatabase';
+
+import { usePhone } from './phone';
+
+/** Writes that no tap asked for, and that would use up a planned failure unseen. */
+const BOOKKEEPING = /gateUnlockedUntil|ScheduledNotification/;
+
+let failureIsPlanned = false;
+
+export function failNextWrite(): void {
+  failureIsPlanned = true;
+}
+
+async function wipeDatabase(): Promise<void> {
+  await (await connectExpoDatabase()).closeAsync();
+  await deleteDatabaseAsync(DATABASE_NAME);
+}
+
+/** The real expo-sqlite, with ways to make it fail. */
+export async function connectPreviewDatabase(): Promise<Connection> {
+  const { nextOpenFails, nextStart } = usePhone.getState();
+  usePhone.setState({ nextOpenFails: false });
+  if (nextOpenFails) throw new Error('The preview was told not to open the database');
+  if (nextStart) await wipeDatabase();
+  const real = await connectExpoDatabase();
+  return {
+    execAsync: (source) => real.execAsync(source),
+    withTransactionAsync: (task) => real.withTransactionAsync(task),
+    getAllAsync: (source, params) => real.getAllAsync(source, params),
+    async runAsync(source, params) {
+      if (!failureIsPlanned || BOOKKEEPING.test(source)) return real.runAsync(source, params);
+      failureIsPlanned = false;
+      throw new Error('The preview was told to fail this write');
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { registerRootComponent } from 'expo';
+import { createRoot } from 'react-dom/client';
+
+import { App } from '@/app/App';
+import type { Device } from '@/device/device';
+
+import { ControlPanel } from './ControlPanel';
+import { controls, loadSampleFamily } from './controls';
+import { previewDevice } from './previewDevice';
+import { usePhone } from './standIns/phone';
+
+const device: Device = {
+  ...previewDevice,
+  database: {
+    ...previewDevice.database,
+    async open() {
+      await previewDevice.database.open();
+      window.starhop = controls;
+      if (usePhone.getState().nextStart === 'sample') void loadSampleFamily();
+      usePhone.setState({ nextStart: null });
+    },
+  },
+};
+
+export function startPreview(): void {
+  registerRootComponent(() => <App device={device} />);
+  const panel = document.body.appendChild(Object.assign(document.createElement('aside'), { id: 'panel' }));
+  createRoot(panel).render(<ControlPanel />);
+}
