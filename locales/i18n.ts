@@ -3,6 +3,8 @@ import { createInstance } from 'i18next';
 import type { Language } from '@/domain/types';
 
 import en from './en.json';
+import es from './es.json';
+import nl from './nl.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,8 +15,8 @@ declare module 'i18next' {
 /** The type makes a missing translation a compile error. */
 const resources: Record<Language, { translation: typeof en }> = {
   en: { translation: en },
-  nl: { translation: en },
-  es: { translation: en },
+  nl: { translation: nl },
+  es: { translation: es },
 };
 
 export const i18n = createInstance();
