@@ -34,6 +34,7 @@ CREATE TABLE Routine (
   ${flag('paused')},
   ${flag('archived')},
   savedAt INTEGER NOT NULL,
+  rewoundOn TEXT,
   revision INTEGER NOT NULL,
   CHECK (active + paused + archived <= 1)
 ) STRICT;

@@ -17,7 +17,7 @@ export async function selectRoutines(sql: Sql): Promise<Routine[]> {
   return routines.map((routine) => ({ ...routine, items: byRoutine.get(routine.id) ?? [] }));
 }
 
-type RoutineToSave = Omit<Routine, 'items' | 'savedAt'> & { items: RoutineItem[] };
+type RoutineToSave = Omit<Routine, 'items' | 'savedAt' | 'rewoundOn'> & { items: RoutineItem[] };
 
 /** Saves the next revision of a routine, with its items. Every change to a routine goes through here. */
 export async function putRoutine(
@@ -25,7 +25,9 @@ export async function putRoutine(
   { items, ...routine }: RoutineToSave,
   now: Instant,
 ): Promise<void> {
-  await putRows(sql, 'Routine', [{ ...routine, savedAt: now, revision: routine.revision + 1 }]);
+  await putRows(sql, 'Routine', [
+    { ...routine, savedAt: now, rewoundOn: null, revision: routine.revision + 1 },
+  ]);
   await sql.runAsync(`DELETE FROM RoutineItem WHERE routineId = ? AND id NOT ${IN_LIST}`, [
     routine.id,
     JSON.stringify(items.map((item) => item.id)),

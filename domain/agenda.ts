@@ -18,7 +18,9 @@ export interface Agenda {
 const runsToday = (child: Profile, now: Instant): Run[] =>
   child.runs.filter((run) => run.date === dateAt(now) && !run.excused);
 
-export const hasDayOff = (child: Profile, now: Instant): boolean => child.dayOff === dateAt(now);
+/** The child holds only the latest day off. One that a wrong clock gave earlier shows in its runs. */
+export const hasDayOff = (child: Profile, now: Instant): boolean =>
+  child.dayOff === dateAt(now) || child.runs.some((run) => run.date === dateAt(now) && run.excused);
 
 function restOf(child: Profile, now: Instant): Agenda['rest'] {
   const today = runsToday(child, now);

@@ -1,4 +1,4 @@
-import { dateAt, datesBetween, instantOf, shiftDate } from './calendar';
+import { dateAt, datesBetween, instantOf, midnightAfter, shiftDate } from './calendar';
 import { closesAt, isStarted, opensAt, PENDING, plannedRun, runningStep } from './runs';
 import type { Instant, LocalDate, Routine, Run } from './types';
 
@@ -10,23 +10,37 @@ export interface Span {
   routine: Routine;
   now: Instant;
   today: LocalDate;
+  rewoundOn: LocalDate | null;
+  /** The routine's last save, as it counts on the present clock. */
+  savedAt: Instant;
   /** The routine has been as it is now since this instant. Earlier cutoffs are history. */
   since: Instant;
   firstDate: LocalDate;
   lastDate: LocalDate;
 }
 
+function rewindDate({ savedAt, rewoundOn }: Routine, oldest: LocalDate, now: Instant): LocalDate | null {
+  if (savedAt <= now) return null;
+  const today = dateAt(now);
+  return rewoundOn && rewoundOn >= oldest && rewoundOn <= today ? rewoundOn : today;
+}
+
 /** `lastRunDate` is that of the latest run, up to today, that was made from the routine's present revision. */
 export function spanOf(routine: Routine, lastRunDate: LocalDate | null, now: Instant): Span {
   const today = dateAt(now);
-  // A save that lies ahead was made on a wrong clock, and tells nothing.
-  const savedAt = routine.savedAt <= now ? routine.savedAt : -Infinity;
-  const known = Math.max(savedAt, lastRunDate ? instantOf(lastRunDate) : -Infinity);
-  const since = known >= instantOf(shiftDate(today, -MAX_GAP_DAYS)) ? known : now;
+  const oldest = shiftDate(today, -MAX_GAP_DAYS);
+  const rewoundOn = rewindDate(routine, oldest, now);
+  // When a save lies ahead, either clock may be the wrong one. This one is believed once it lasts into a new day.
+  const savedAt = rewoundOn ? midnightAfter(rewoundOn) : routine.savedAt;
+  const lastRunAt = lastRunDate ? Math.min(now, instantOf(lastRunDate, routine.startTime)) : -Infinity;
+  const known = Math.max(savedAt <= now ? savedAt : -Infinity, lastRunAt);
+  const since = known >= instantOf(oldest) ? known : now;
   return {
     routine,
     now,
     today,
+    rewoundOn,
+    savedAt,
     since,
     firstDate: shiftDate(dateAt(since), -1),
     lastDate: shiftDate(today, 1),
@@ -34,7 +48,11 @@ export function spanOf(routine: Routine, lastRunDate: LocalDate | null, now: Ins
 }
 
 /** The run that belongs on a date, before the passing of time is applied to it. */
-function followRoutine({ routine, now, today, since }: Span, date: LocalDate, stored?: Run): Run | null {
+function followRoutine(
+  { routine, now, today, savedAt, since }: Span,
+  date: LocalDate,
+  stored?: Run,
+): Run | null {
   if (stored && isStarted(stored)) return stored;
   const planned = plannedRun(routine, date);
   const due =
@@ -47,7 +65,7 @@ function followRoutine({ routine, now, today, since }: Span, date: LocalDate, st
 
   const reopens = due !== null && due.cutoffAt >= now && (!edited || date >= today);
   // Only a clock that ran ahead can mark a run missed before an edit that precedes its cutoff.
-  const missedInAdvance = edited && date <= today && stored.cutoffAt >= Math.max(since, routine.savedAt);
+  const missedInAdvance = edited && date <= today && stored.cutoffAt >= Math.max(since, savedAt);
   return reopens || missedInAdvance ? due : stored;
 }
 

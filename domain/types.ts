@@ -81,6 +81,8 @@ export interface Routine extends RoutinePlan {
   paused: boolean;
   archived: boolean;
   savedAt: Instant;
+  /** The day on which the clock was found to be behind `savedAt`, for as long as it is. */
+  rewoundOn: LocalDate | null;
   /** Counts the saves. Unlike `savedAt`, a wrong clock can't put it out of order. */
   revision: number;
 }

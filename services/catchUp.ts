@@ -1,6 +1,7 @@
 import { selectChildren } from '@/db/children';
 import type { Sql } from '@/db/database';
 import { selectRoutines } from '@/db/routines';
+import { updateRow } from '@/db/rows';
 import { applyRunChanges, selectLastRunDates, selectRunsToCatchUp } from '@/db/runs';
 import { dateAt } from '@/domain/calendar';
 import { catchUpRoutine, spanOf } from '@/domain/catchUp';
@@ -26,5 +27,8 @@ export async function catchUpRuns(sql: Sql, now: Instant): Promise<Household> {
     return catchUpRoutine(span, stored.get(id) ?? [], withId(children, childId)?.dayOff ?? null);
   });
   await applyRunChanges(sql, changes);
+  for (const { routine, rewoundOn } of spans) {
+    if (rewoundOn !== routine.rewoundOn) await updateRow(sql, 'Routine', routine.id, { rewoundOn });
+  }
   return { children, routines };
 }
