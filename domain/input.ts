@@ -19,9 +19,12 @@ export type InputRule = TextRule | NumberRule;
 
 /** Pasted text brings zero-width spaces and direction marks. Joiners stay: emoji and some scripts need them. */
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+/** Half an emoji is not valid UTF-8, and would come back from SQLite as a longer text. */
+const SURROGATE_PAIR_OR_HALF = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
 export const cleanText = (typed: string): string =>
   typed
+    .replace(SURROGATE_PAIR_OR_HALF, '$1')
     .replace(INVISIBLE, '')
     .replace(/[\s\x00-\x1f]+/g, ' ')
     .trim()
