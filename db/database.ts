@@ -45,10 +45,11 @@ async function migrate(connection: Connection): Promise<void> {
 export function createDatabase(connect: () => Promise<Connection>): Database {
   const queue = new Mutex();
   let connection: Connection | undefined;
+  let migrated = false;
 
   const queued = <Result>(task: (connection: Connection) => Promise<Result>): Promise<Result> =>
     queue.runExclusive(() => {
-      if (!connection) throw new Error('The database is not open');
+      if (!connection || !migrated) throw new Error('The database is not open');
       return task(connection);
     });
 
@@ -58,6 +59,7 @@ export function createDatabase(connect: () => Promise<Connection>): Database {
         connection ??= await connect();
         await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL;');
         await migrate(connection);
+        migrated = true;
       }),
     read: queued,
     transaction: <Result>(task: (sql: Sql) => Promise<Result>) =>
