@@ -80,7 +80,6 @@ CREATE TABLE RoutineRun (
   ${flag('excused')}
 ) STRICT;
 CREATE UNIQUE INDEX OneRunADay ON RoutineRun (routineId, date);
-CREATE INDEX RunByRevision ON RoutineRun (routineId, routineRevision, date);
 CREATE INDEX RunByChild ON RoutineRun (childId, date);
 CREATE INDEX OpenRun ON RoutineRun (date) WHERE state IN ('notStarted', 'inProgress');
 

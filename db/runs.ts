@@ -25,7 +25,7 @@ export const selectRunsIn = (sql: Sql, { first, last }: Period): Promise<Run[]> 
   // Naming the children lets SQLite use its index on child and date.
   selectRuns(sql, 'childId IN (SELECT id FROM Child) AND date BETWEEN ? AND ?', first, last);
 
-/** For each routine, the date of its latest run up to `today` that was made from its present revision. */
+/** For each routine, the date of its latest run up to `today` that was played, or made from it as it is. */
 export const selectLastRunDates = (
   sql: Sql,
   today: LocalDate,
@@ -33,7 +33,9 @@ export const selectLastRunDates = (
   selectRows(
     sql,
     `SELECT id, (
-       SELECT max(date) FROM RoutineRun WHERE routineId = Routine.id AND routineRevision = revision AND date <= ?
+       SELECT date FROM RoutineRun
+       WHERE routineId = Routine.id AND date <= ? AND (routineRevision = revision OR startedAt IS NOT NULL)
+       ORDER BY date DESC LIMIT 1
      ) AS date FROM Routine`,
     today,
   );

@@ -25,7 +25,10 @@ function rewindDate({ savedAt, rewoundOn }: Routine, oldest: LocalDate, now: Ins
   return rewoundOn && rewoundOn >= oldest && rewoundOn <= today ? rewoundOn : today;
 }
 
-/** `lastRunDate` is that of the latest run, up to today, that was made from the routine's present revision. */
+/**
+ * `lastRunDate` is that of the latest run, up to today, that was made from the routine's present revision or was
+ * played. A played day really came, so what precedes it is history even if a slow clock dated a save earlier.
+ */
 export function spanOf(routine: Routine, lastRunDate: LocalDate | null, now: Instant): Span {
   const today = dateAt(now);
   const oldest = shiftDate(today, -MAX_GAP_DAYS);

@@ -11,6 +11,7 @@ import { ZONES } from './zones';
 const NEXT_YEAR = '2028-01-11T06:00';
 const YEAR_2000 = '2000-01-03T06:00';
 const NO_WEDNESDAY = { days: DAYS.school - DAYS.wed, startTime: '08:00', deadline: '08:30' };
+const EDIT = ['edited', (app) => app.edit(NO_WEDNESDAY)];
 const WAYS_TO_STOP = [
   ['paused', (app) => app.pause()],
   ['switched off', (app) => app.edit({ active: false })],
@@ -143,7 +144,7 @@ describe('a routine first saved on a clock that ran ahead', () => {
 });
 
 describe('a clock that is set back', () => {
-  it.each([['left alone', () => undefined], ['edited', (app) => app.edit(NO_WEDNESDAY)], ...WAYS_TO_STOP])(
+  it.each([['left alone', () => undefined], EDIT, ...WAYS_TO_STOP])(
     'to a missed day, and corrected, changes no history of a routine since %s',
     async (_, change) => {
       const app = await openApp();
@@ -162,6 +163,19 @@ describe('a clock that is set back', () => {
     const before = app.runs();
     await onWrongClock(app, YEAR_2000, stop);
     expect(app.runs()).toEqual(before);
+  });
+
+  describe.each([`${TUE}T12:00`, '2026-06-01T12:00'])('to %s', (time) => {
+    it.each([EDIT, ...WAYS_TO_STOP])(
+      'neither drops nor invents missed days of a routine %s there',
+      async (_, change) => {
+        const app = await openApp();
+        await app.playOn(MON, FRI);
+        const before = app.runs();
+        await onWrongClock(app, time, change);
+        expect(app.runs()).toEqual(before);
+      },
+    );
   });
 
   it('gives no second payout for a finished run', async () => {
