@@ -40,7 +40,7 @@ function Controls(): ReactElement {
   });
 
   return (
-    <>
+    <aside id="panel" aria-label="Preview controls">
       <Group
         title="Data"
         actions={[
@@ -72,7 +72,7 @@ function Controls(): ReactElement {
         Reminders: {reminderStatus}
       </Group>
       <Group title={`Scheduled reminders (${taps.length}): click to tap one`} actions={taps} />
-    </>
+    </aside>
   );
 }
 

@@ -1,5 +1,6 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKit from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 
 import './preview.css';
@@ -19,6 +20,6 @@ void navigator.locks.request('starhop-preview', async () => {
   notice.remove();
   // Skia reads CanvasKit as it is imported, so the app is loaded only afterwards.
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKit).uri });
-  (await import('./startPreview')).startPreview();
+  registerRootComponent((await import('./Preview')).Preview);
   await new Promise(() => undefined);
 });

@@ -36,7 +36,16 @@ function SiblingButton({ sibling }: { sibling: Profile }): ReactElement | null {
   );
 }
 
-/** `children` lead the row. With a `run`, the lock also offers Skip and Undo for it. */
+function OwnAvatar({ child }: { child: Profile }): ReactElement {
+  const run = runToPlay(child, useFamily());
+  return (
+    <Figure label={child.name}>
+      <RingedAvatar child={child} step={run && runningStep(run)} />
+    </Figure>
+  );
+}
+
+/** `children` take the place of the child's avatar. With a `run`, the lock also offers Skip and Undo for it. */
 export function ChildHeader({
   child,
   run,
@@ -46,7 +55,7 @@ export function ChildHeader({
   const siblings = useFamily().children.filter((other) => other.id !== child.id);
   return (
     <Box row gap="tiny" style={styles.header}>
-      {children}
+      {children ?? <OwnAvatar child={child} />}
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.siblings}>
         {siblings.map((sibling) => (
           <SiblingButton key={sibling.id} sibling={sibling} />

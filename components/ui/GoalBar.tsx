@@ -26,7 +26,7 @@ export function GoalProgress({ goal, starBalance, children, ...box }: GoalProgre
       {...box}
     >
       <ProgressBar share={starBalance / goal.starCost} />
-      <Text strong>{`${starBalance}/${goal.starCost}`}</Text>
+      <Text strong>{`${Math.min(starBalance, goal.starCost)}/${goal.starCost}`}</Text>
       {children}
     </Figure>
   );

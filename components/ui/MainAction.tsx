@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Tappable, type TappableProps } from '@/components/common/Tappable';
@@ -24,7 +25,7 @@ export function MainAction({ icon, deaf, children, ...rest }: MainActionProps): 
       centered
       surface="filled"
       disabled={deaf}
-      style={[{ height }, deaf && { opacity: 1, backgroundColor: success }]}
+      style={[{ height }, deaf && [styles.heldDown, { backgroundColor: success }]]}
       {...rest}
     >
       <Icon icon={icon} tone="onAccent" size={44} bold />
@@ -35,3 +36,5 @@ export function MainAction({ icon, deaf, children, ...rest }: MainActionProps): 
     </Tappable>
   );
 }
+
+const styles = StyleSheet.create({ heldDown: { opacity: 1, transform: [{ scale: 0.95 }] } });

@@ -7,12 +7,9 @@ import { ChildPage } from '@/app/child/ChildPage';
 import type { RootRoutes } from '@/app/navigation/routes';
 import { PICTURES } from '@/components/art/pictures';
 import { Button } from '@/components/common/Button';
-import { Figure } from '@/components/common/Figure';
-import { RingedAvatar } from '@/components/timer/RingedAvatar';
 import { EvenRow } from '@/components/ui/EvenRow';
 import { GoalBar } from '@/components/ui/GoalBar';
 import { agendaOf } from '@/domain/agenda';
-import { runningStep } from '@/domain/runs';
 import { useChild } from '@/hooks/useChild';
 import { useFamily } from '@/hooks/useFamily';
 
@@ -30,11 +27,7 @@ export function HomeScreen({ navigation, route }: BottomTabScreenProps<RootRoute
 
   return (
     <ChildPage child={child} run={current}>
-      <ChildHeader child={child}>
-        <Figure label={child.name}>
-          <RingedAvatar child={child} step={current && runningStep(current)} />
-        </Figure>
-      </ChildHeader>
+      <ChildHeader child={child} />
       {current ? (
         <RoutineCards child={child} run={current} offers={offers} />
       ) : (

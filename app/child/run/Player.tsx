@@ -36,34 +36,37 @@ export function Player({ child, run, step }: { child: Profile; run: Run; step: S
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => useTimer.setState({ startedAt: step.startedAt ?? 0 }), [step.startedAt]);
 
-  const controlsWidth = (width - 2 * SPACE.medium) * (landscape ? CONTROLS_SHARE : 1);
+  const pageWidth = width - 2 * SPACE.medium;
+  const controlsWidth = pageWidth * (landscape ? CONTROLS_SHARE : 1);
   const stage = <Stage child={child} step={step} />;
-  const strip = <StepStrip steps={run.steps} current={step} animal={child.animal} width={controlsWidth} />;
 
   return (
-    <Box grow row gap="large">
-      {landscape && (
-        <Box grow style={styles.column}>
-          {strip}
-          {stage}
+    <Box grow>
+      <ChildHeader child={child} run={run}>
+        <Button icon={House} label={t('common.home')} caption={null} onPress={goHome} />
+      </ChildHeader>
+      <Box grow row gap="huge">
+        {landscape && stage}
+        <Box style={[styles.column, { width: controlsWidth }]}>
+          <StepStrip steps={run.steps} current={step} animal={child.animal} width={controlsWidth} />
+          <Box grow centered gap="tiny" style={styles.middle}>
+            {!landscape && stage}
+            <StepName name={step.name} width={controlsWidth} />
+            <TimerDigits step={step} fontSize={height * DIGITS_SHARE * (landscape ? 2 : 1)} />
+          </Box>
+          <PaceTrack run={run} animal={child.animal} />
+          <MainAction
+            testID="done"
+            icon={Check}
+            label={t('player.done')}
+            deaf={done.deaf}
+            onPress={done.press}
+          >
+            {done.flyingStars === null && <Stars count={step.stars} size={32} />}
+          </MainAction>
         </Box>
-      )}
-      <Box style={[styles.column, { width: controlsWidth }]}>
-        <ChildHeader child={child} run={run}>
-          <Button icon={House} label={t('common.home')} caption={null} onPress={goHome} />
-        </ChildHeader>
-        <Box grow centered gap="tiny" style={styles.middle}>
-          {!landscape && strip}
-          {!landscape && stage}
-          <StepName name={step.name} width={controlsWidth} />
-          <TimerDigits step={step} fontSize={height * DIGITS_SHARE * (landscape ? 2 : 1)} />
-        </Box>
-        <PaceTrack run={run} animal={child.animal} />
-        <MainAction testID="done" icon={Check} label={t('player.done')} deaf={done.deaf} onPress={done.press}>
-          {done.flyingStars === null && <Stars count={step.stars} size={32} />}
-        </MainAction>
-        {done.flyingStars !== null && <FlyingStars count={done.flyingStars} width={controlsWidth} />}
       </Box>
+      {done.flyingStars !== null && <FlyingStars count={done.flyingStars} width={pageWidth} />}
     </Box>
   );
 }

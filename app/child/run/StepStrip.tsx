@@ -60,7 +60,7 @@ export function StepStrip({ steps, current, animal, width }: StepStripProps): Re
 }
 
 const styles = StyleSheet.create({
-  window: { alignSelf: 'center', overflow: 'hidden', marginBottom: SPACE.tiny },
+  window: { overflow: 'hidden' },
   tile: { position: 'absolute', borderRadius: 14 },
   faded: { opacity: 0.5 },
 });

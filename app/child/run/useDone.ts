@@ -30,10 +30,10 @@ export function useDone(step: Step): Done {
   const press = async (): Promise<void> => {
     setBusy({ flyingStars: null });
     void Promise.allSettled([notificationAsync(NotificationFeedbackType.Success)]);
-    const saved = await perform(finishStep, step, 'done');
-    if (!saved) return setBusy(null);
+    const move = (await perform(finishStep, step, 'done'))?.result;
+    if (!move) return setBusy(null);
     setBusy({ flyingStars: step.stars });
-    if (saved.result?.run.finishedAt === null) chime('done');
+    if (move.run.finishedAt === null) chime('done');
   };
 
   return { press, deaf: busy !== null, flyingStars };

@@ -69,7 +69,7 @@ export function LibraryScreen({ navigation, route: { params } }: ParentScreenPro
       <FormRow label={t('library.search')}>
         <Field
           label={t('library.search')}
-          inputMode="search"
+          enterKeyHint="search"
           autoCorrect={false}
           value={search}
           onChangeText={setSearch}

@@ -73,4 +73,4 @@ export function ChildCard({ child }: { child: Profile }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '32%' } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '32%', paddingHorizontal: 2 } });

@@ -44,7 +44,9 @@ export function ItemList({ form: { plan, setItems }, scroller }: ItemListProps):
           rowGap={SPACE.tiny}
           overDrag="vertical"
           activeItemScale={1.02}
+          // The handle is only for dragging, so however fast the finger sets off, it is a drag.
           dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           itemEntering={null}
           itemExiting={null}
           scrollableRef={scroller}

@@ -9,6 +9,7 @@ import { FormError } from '@/components/ui/forms/FormRow';
 import { SwitchRow } from '@/components/ui/forms/SwitchRow';
 import { TextRow } from '@/components/ui/forms/TextRow';
 import { TimeRow } from '@/components/ui/forms/TimeRow';
+import { useChoiceGap } from '@/components/ui/forms/useChoiceGap';
 import { dayBit, hasWeekday, WEEKDAYS } from '@/domain/calendar';
 import { TEXT_RULES } from '@/domain/input';
 import { deadlineThatFits } from '@/domain/routines';
@@ -19,11 +20,12 @@ import type { RoutineFormState } from './useRoutineForm';
 export function RoutineFields({ form }: { form: RoutineFormState }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const gap = useChoiceGap(WEEKDAYS.length);
   const { control, plan, errors, change } = form;
   return (
     <>
       <TextRow control={control} name="name" label={t('common.name')} rule={TEXT_RULES.name} />
-      <Box wrap gap="tiny" role="group" aria-label={t('routine.days')}>
+      <Box wrap role="group" aria-label={t('routine.days')} style={{ gap }}>
         {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}

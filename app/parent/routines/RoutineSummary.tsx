@@ -41,7 +41,7 @@ export function RoutineSummary({ form }: { form: RoutineFormState }): ReactEleme
   const facts = { time: format.time(endTime), cutoff: format.time(cutoffTime), minutes: spareMinutes };
 
   return (
-    <Box surface={overruns ? 'highlight' : 'tint'} padding="small" gap="tiny" aria-live="polite">
+    <Box surface={overruns ? 'highlight' : 'card'} padding="small" gap="tiny" aria-live="polite">
       <Text strong>{t(`routine.${overruns ? 'endsTooLate' : ending}`, facts)}</Text>
       {overruns &&
         (fitting ? (

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Box } from '@/components/common/Box';
 import { Button, type ButtonProps } from '@/components/common/Button';
 
+import { useChoiceGap } from './useChoiceGap';
+
 export function Chip({ checked, ...button }: ButtonProps & { checked: boolean }): ReactElement {
   return (
     <Button aria-checked={checked} surface={checked ? 'filled' : 'outline'} style={styles.chip} {...button} />
@@ -20,8 +22,9 @@ export interface ChoiceProps<Option> {
 
 /** One of a few options, in words. */
 export function Chips<Option extends string | number>(props: ChoiceProps<Option>): ReactElement {
+  const gap = useChoiceGap(props.options.length);
   return (
-    <Box wrap gap="tiny" role="radiogroup" aria-label={props.label}>
+    <Box wrap role="radiogroup" aria-label={props.label} style={{ gap }}>
       {props.options.map((option) => (
         <Chip
           key={option}

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Box } from '@/components/common/Box';
 import { Tappable } from '@/components/common/Tappable';
 import { Section } from '@/components/ui/Section';
-import { SPACE } from '@/constants/layout';
 import { useViewport } from '@/hooks/useViewport';
 
 import type { ChoiceProps } from './Chips';
+import { useChoiceGap } from './useChoiceGap';
 
 const TILE_PADDING = 14;
 
@@ -23,10 +23,11 @@ export function PictureChoices<Option extends string | number>(
   const { label, options, value, labelOf, pictureOf, onChange } = props;
   const { contentWidth, roomy } = useViewport();
   const columns = props.columns * (roomy ? 2 : 1);
-  const size = Math.floor((contentWidth - SPACE.tiny * (columns - 1)) / columns);
+  const gap = useChoiceGap(columns);
+  const size = Math.floor((contentWidth - gap * (columns - 1)) / columns);
   return (
     <Section title={label}>
-      <Box wrap gap="tiny" role="radiogroup" aria-label={label}>
+      <Box wrap role="radiogroup" aria-label={label} style={{ gap }}>
         {options.map((option) => (
           <Tappable
             key={option}

@@ -1,5 +1,5 @@
-import { registerRootComponent } from 'expo';
-import { createRoot } from 'react-dom/client';
+import type { ReactElement } from 'react';
+import { createPortal } from 'react-dom';
 
 import { App } from '@/app/App';
 import type { Device } from '@/device/device';
@@ -22,8 +22,11 @@ const device: Device = {
   },
 };
 
-export function startPreview(): void {
-  registerRootComponent(() => <App device={device} />);
-  const panel = document.body.appendChild(Object.assign(document.createElement('aside'), { id: 'panel' }));
-  createRoot(panel).render(<ControlPanel />);
+export function Preview(): ReactElement {
+  return (
+    <>
+      <App device={device} />
+      {createPortal(<ControlPanel />, document.body)}
+    </>
+  );
 }
