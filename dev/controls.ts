@@ -13,7 +13,7 @@ import { sampleFamily } from './seed/sampleFamily';
 import { seedFamily, type ChildSeed } from './seed/seedFamily';
 import { seedHistory, type HistorySeed } from './seed/seedHistory';
 import { moveClock, setClock } from './standIns/clock';
-import { failNextWrite } from './standIns/database';
+import { failNextWrite, sqlActivity } from './standIns/database';
 import { usePhone } from './standIns/phone';
 import { previewScheduler, setReminderPermission } from './standIns/reminders';
 
@@ -44,6 +44,7 @@ export const controls = {
   sql: (query: string): Promise<Record<string, unknown>[]> =>
     device.database.read((sql) => sql.getAllAsync(query, [])),
   reminders: (): HeldReminder[] => previewScheduler.list(),
+  sqlActivity,
   heard: (): string[] => heard,
 
   moveClock,

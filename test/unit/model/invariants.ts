@@ -143,12 +143,13 @@ export const INVARIANTS = {
       before.now,
     );
     for (const plan of model.livePlans.filter((plan) => trusted.some(({ id }) => id === plan.id))) {
-      const dates = world
-        .rows('SELECT date FROM RoutineRun WHERE routineId = ?', plan.id)
-        .map((run) => run.date);
-      for (let date = before.today; date <= today; date = addDays(date, 1)) {
+      const runs = world.rows('SELECT date, startedAt FROM RoutineRun WHERE routineId = ?', plan.id);
+      for (let date = today; date >= before.today; date = addDays(date, -1)) {
+        const run = runs.find((run) => run.date === date);
+        // Catch-up starts from the latest run, even one that was played on a clock that ran ahead.
+        if (run?.startedAt) break;
         const isDue = fallsOn(plan, date) && timesOn(plan, date).cutoffAt >= before.now;
-        assert.ok(!isDue || dates.includes(date), `${plan.id} has no run on ${date}`);
+        assert.ok(run || !isDue, `${plan.id} has no run on ${date}`);
       }
     }
   },

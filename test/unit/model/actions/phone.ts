@@ -26,6 +26,17 @@ function openAppAt(world, instant: number) {
   return catchUp(world.device);
 }
 
+/** Leaves out what an earlier wrong clock made or saved in advance, which is dropped when its day comes. */
+function soundRuns(world) {
+  const runs = world.rows(
+    `SELECT run.id, state FROM RoutineRun run JOIN Routine ON Routine.id = routineId
+     WHERE startedAt IS NULL AND date <= ?1 AND savedAt <= ?2 AND (state = 'notStarted' OR cutoffAt < ?2)`,
+    world.today,
+    world.now,
+  );
+  return runs.map(({ id, state }) => `${id} ${state}`);
+}
+
 const moveBy = (weight: number, unit: number, amount) => ({
   weight,
   movesClock: true,
@@ -43,18 +54,11 @@ export const PHONE_ACTIONS = {
     movesClock: true,
     args: { days: fc.constantFrom(-10_000, -365, -7, -1, 1, 1, 2, 7, 365, 402) },
     async run(world, _, { days }) {
-      const { now, today } = world;
-      const untouchedRuns = () =>
-        world
-          .rows(
-            "SELECT id || ' ' || state AS run FROM RoutineRun WHERE startedAt IS NULL AND date <= ?",
-            today,
-          )
-          .map(({ run }) => run);
-      const before = untouchedRuns();
+      const { now } = world;
+      const before = soundRuns(world);
       await openAppAt(world, now + days * DAY);
       await openAppAt(world, now);
-      const after = new Set(untouchedRuns());
+      const after = new Set(soundRuns(world));
       assert.deepEqual(
         before.filter((run) => !after.has(run)),
         [],
