@@ -6,13 +6,15 @@ import { IN_LIST, putRows, selectRows } from './rows';
 
 /** Archived routines included. */
 export async function selectRoutines(sql: Sql): Promise<Routine[]> {
-  const routines = await selectRows<Omit<Routine, 'items'>>(sql, 'SELECT * FROM Routine ORDER BY sortOrder');
-  const items = await selectRows<Routine['items'][number] & { routineId: string }>(
-    sql,
-    `SELECT item.id, routineId, templateId, minutes, stars, name, animationKey, imageUri, spokenLabel
-     FROM RoutineItem item JOIN ActivityTemplate template ON template.id = templateId
-     ORDER BY routineId, position`,
-  );
+  const [routines, items] = await Promise.all([
+    selectRows<Omit<Routine, 'items'>>(sql, 'SELECT * FROM Routine ORDER BY sortOrder'),
+    selectRows<Routine['items'][number] & { routineId: string }>(
+      sql,
+      `SELECT item.id, routineId, templateId, minutes, stars, name, animationKey, imageUri, spokenLabel
+       FROM RoutineItem item JOIN ActivityTemplate template ON template.id = templateId
+       ORDER BY routineId, position`,
+    ),
+  ]);
   const byRoutine = groupedBy(items, (item) => item.routineId);
   return routines.map((routine) => ({ ...routine, items: byRoutine.get(routine.id) ?? [] }));
 }

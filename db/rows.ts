@@ -35,9 +35,11 @@ export async function putRows<Row extends Columns<Row>>(sql: Sql, table: Table, 
   const updates = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
+  // Held as JSONB, a row is parsed once rather than once for each column.
   await sql.runAsync(
-    `INSERT INTO ${table} (${columns.join()})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+    `WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+     INSERT INTO ${table} (${columns.join()})
+     SELECT ${columns.map((_, index) => `fields ->> '$[${index}]'`).join()} FROM incoming WHERE true
      ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
     [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
   );

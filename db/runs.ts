@@ -1,19 +1,20 @@
 import type { RunChange, Span } from '@/domain/catchUp';
 import { groupedBy, sortedBy } from '@/domain/lists';
 import type { Period } from '@/domain/reports';
-import { isStarted } from '@/domain/runs';
 import type { LocalDate, Run, RunRecord, Step } from '@/domain/types';
 
 import type { Sql, SqlValue } from './database';
 import { deleteRows, IN_LIST, putRows, selectRows } from './rows';
 
 async function selectRuns(sql: Sql, where: string, ...params: SqlValue[]): Promise<Run[]> {
-  const runs = await selectRows<RunRecord>(sql, `SELECT * FROM RoutineRun WHERE ${where}`, ...params);
-  const steps = await selectRows<Step>(
-    sql,
-    `SELECT * FROM ItemResult WHERE runId ${IN_LIST} ORDER BY runId, position`,
-    JSON.stringify(runs.filter(isStarted).map((run) => run.id)),
-  );
+  const [runs, steps] = await Promise.all([
+    selectRows<RunRecord>(sql, `SELECT * FROM RoutineRun WHERE ${where}`, ...params),
+    selectRows<Step>(
+      sql,
+      `SELECT * FROM ItemResult WHERE runId IN (SELECT id FROM RoutineRun WHERE ${where}) ORDER BY runId, position`,
+      ...params,
+    ),
+  ]);
   const byRun = groupedBy(steps, (step) => step.runId);
   return runs.map((run) => ({ ...run, steps: byRun.get(run.id) ?? [] }));
 }

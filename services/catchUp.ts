@@ -16,9 +16,11 @@ export interface Household {
 /** Creates the runs that are due and marks the missed ones. Gives what it read, for the write that follows. */
 export async function catchUpRuns(sql: Sql, now: Instant): Promise<Household> {
   const today = dateAt(now);
-  const children = await selectChildren(sql);
-  const routines = await selectRoutines(sql);
-  const lastRuns = await selectLastRunDates(sql, today);
+  const [children, routines, lastRuns] = await Promise.all([
+    selectChildren(sql),
+    selectRoutines(sql),
+    selectLastRunDates(sql, today),
+  ]);
   const spans = routines.map((routine) => spanOf(routine, withId(lastRuns, routine.id)?.date ?? null, now));
   const stored = groupedBy(await selectRunsToCatchUp(sql, spans, today), (run) => run.routineId);
 

@@ -1,3 +1,4 @@
+import { selectActivities } from '@/db/activities';
 import { selectChildren } from '@/db/children';
 import { selectClaimsDecided, selectGoals, selectPendingClaims } from '@/db/rewards';
 import { selectRoutines } from '@/db/routines';
@@ -6,9 +7,9 @@ import { selectSettings } from '@/db/settings';
 import { selectStarTotals } from '@/db/stars';
 import type { Device } from '@/device/device';
 import { dateAt, HOUR, shiftDate } from '@/domain/calendar';
-import type { Family, Profile } from '@/domain/types';
+import type { Child, Family, Profile } from '@/domain/types';
 
-import { readLibrary } from './library';
+import { libraryOf } from './library';
 
 const ANSWER_SHOWN_FOR = 24 * HOUR;
 
@@ -17,29 +18,31 @@ export function loadFamily({ database, clock }: Device): Promise<Family> {
   return database.read(async (sql) => {
     const readAt = clock.now();
     const today = dateAt(readAt);
-    const settings = await selectSettings(sql);
-    const routines = (await selectRoutines(sql)).filter((routine) => !routine.archived);
-    const runs = await selectRunsIn(sql, { first: shiftDate(today, -1), last: shiftDate(today, 1) });
-    const goals = await selectGoals(sql);
-    const claims = [
-      ...(await selectClaimsDecided(sql, readAt - ANSWER_SHOWN_FOR, readAt)),
-      ...(await selectPendingClaims(sql)),
-    ];
+    // Asked together, because a statement's round trips cost more than its work.
+    const [settings, children, routines, runs, goals, answered, pending, activities] = await Promise.all([
+      selectSettings(sql),
+      selectChildren(sql),
+      selectRoutines(sql),
+      selectRunsIn(sql, { first: shiftDate(today, -1), last: shiftDate(today, 1) }),
+      selectGoals(sql),
+      selectClaimsDecided(sql, readAt - ANSWER_SHOWN_FOR, readAt),
+      selectPendingClaims(sql),
+      selectActivities(sql),
+    ]);
 
-    const children: Profile[] = [];
-    for (const child of await selectChildren(sql)) {
+    const profileOf = async (child: Child): Promise<Profile> => {
       const own = <Row extends { childId: string }>(rows: Row[]): Row[] =>
         rows.filter((row) => row.childId === child.id);
-      const { earned } = await selectStarTotals(sql, child.id, { first: today, last: today });
-      children.push({
+      return {
         ...child,
-        routines: own(routines),
+        routines: own(routines).filter((routine) => !routine.archived),
         runs: own(runs),
         goals: own(goals),
-        claims: own(claims),
-        starsToday: earned,
-      });
-    }
-    return { readAt, settings, children, library: await readLibrary(sql, settings.language) };
+        claims: own([...answered, ...pending]),
+        starsToday: (await selectStarTotals(sql, child.id, { first: today, last: today })).earned,
+      };
+    };
+    const library = libraryOf(activities, settings.language);
+    return { readAt, settings, library, children: await Promise.all(children.map(profileOf)) };
   });
 }

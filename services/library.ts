@@ -17,14 +17,16 @@ import { write, writeSchedule } from './write';
 const builtInsIn = (language: Language): ActivityTemplate[] =>
   builtInActivities((key) => i18n.t(`activities.${key}`, { lng: language }));
 
-export const readLibrary = async (sql: Sql, language: Language): Promise<ActivityTemplate[]> =>
-  mergeLibrary(await selectActivities(sql), builtInsIn(language));
+export const libraryOf = (stored: ActivityTemplate[], language: Language): ActivityTemplate[] =>
+  mergeLibrary(stored, builtInsIn(language));
 
-/** Gives each built-in activity among the items its row. */
+/** Gives each built-in activity among the items its row, if this is its first use. */
 export async function storeActivitiesOf(sql: Sql, items: RoutineItem[]): Promise<void> {
-  const library = await readLibrary(sql, (await selectSettings(sql)).language);
-  const used = library.filter((activity) => items.some((item) => item.templateId === activity.id));
-  await putRows(sql, 'ActivityTemplate', used);
+  const [{ language }, stored] = await Promise.all([selectSettings(sql), selectActivities(sql)]);
+  const firstUsed = builtInsIn(language).filter(
+    ({ id }) => !withId(stored, id) && items.some((item) => item.templateId === id),
+  );
+  await putRows(sql, 'ActivityTemplate', firstUsed);
 }
 
 /** Renames the stored built-in activities whose name the family has left as it was. */

@@ -6,9 +6,12 @@ import { summariseRuns, upToToday, type Period, type Report } from '@/domain/rep
 
 export function loadReport({ database, clock }: Device, childId: string, period: Period): Promise<Report> {
   const soFar = upToToday(period, dateAt(clock.now()));
-  return database.read(async (sql) => ({
-    ...summariseRuns(period, await selectRunRecords(sql, childId, soFar)),
-    activities: await selectActivityAverages(sql, childId, soFar),
-    stars: await selectStarTotals(sql, childId, soFar),
-  }));
+  return database.read(async (sql) => {
+    const [runs, activities, stars] = await Promise.all([
+      selectRunRecords(sql, childId, soFar),
+      selectActivityAverages(sql, childId, soFar),
+      selectStarTotals(sql, childId, soFar),
+    ]);
+    return { ...summariseRuns(period, runs), activities, stars };
+  });
 }

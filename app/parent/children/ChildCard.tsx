@@ -1,5 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,19 +13,22 @@ import { Text } from '@/components/common/Text';
 import { Avatar } from '@/components/ui/Avatar';
 import { Donut } from '@/components/ui/Donut';
 import { RowText } from '@/components/ui/RowText';
-import { hasDayOff, shareDoneToday } from '@/domain/agenda';
 import type { Profile } from '@/domain/types';
-import { useFamily } from '@/hooks/useFamily';
 import { useFormat } from '@/hooks/useFormat';
 
 import { useChildActions } from './useChildActions';
 
-export function ChildCard({ child }: { child: Profile }): ReactElement {
+interface ChildCardProps {
+  child: Profile;
+  /** Of today's steps. */
+  share: number | null;
+  dayOff: boolean;
+}
+
+export const ChildCard = memo(function ChildCard({ child, share, dayOff }: ChildCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { readAt } = useFamily();
-  const actions = useChildActions(child);
-  const share = shareDoneToday(child, readAt);
+  const actions = useChildActions(child, dayOff);
   const { name } = child;
 
   return (
@@ -50,7 +53,7 @@ export function ChildCard({ child }: { child: Profile }): ReactElement {
           </Text>
         </Figure>
       </Box>
-      {(child.paused || hasDayOff(child, readAt)) && (
+      {(child.paused || dayOff) && (
         <Box surface="highlight" padding="small">
           <Text centered strong>
             {t(child.paused ? 'children.isPaused' : 'children.hasDayOff')}
@@ -71,6 +74,6 @@ export function ChildCard({ child }: { child: Profile }): ReactElement {
       </Box>
     </Box>
   );
-}
+});
 
 const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '32%', paddingHorizontal: 2 } });

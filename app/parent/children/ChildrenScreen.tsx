@@ -7,6 +7,7 @@ import type { ParentNavigation } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { Page, PageBody } from '@/components/ui/Page';
 import { PageTitle } from '@/components/ui/PageTitle';
+import { hasDayOff, shareDoneToday } from '@/domain/agenda';
 import { useFamily } from '@/hooks/useFamily';
 
 import { ChildCard } from './ChildCard';
@@ -14,13 +15,18 @@ import { ChildCard } from './ChildCard';
 export function ChildrenScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<ParentNavigation>();
-  const { children } = useFamily();
+  const { children, readAt } = useFamily();
   return (
     <Page>
       <PageTitle title={t('tabs.children')} />
       <PageBody>
         {children.map((child) => (
-          <ChildCard key={child.id} child={child} />
+          <ChildCard
+            key={child.id}
+            child={child}
+            share={shareDoneToday(child, readAt)}
+            dayOff={hasDayOff(child, readAt)}
+          />
         ))}
       </PageBody>
       <Button icon={Plus} label={t('children.add')} onPress={() => navigation.navigate('ChildEditor', {})} />

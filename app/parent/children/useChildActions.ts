@@ -11,9 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ParentNavigation } from '@/app/navigation/routes';
 import type { ButtonProps } from '@/components/common/Button';
-import { hasDayOff } from '@/domain/agenda';
 import type { Profile } from '@/domain/types';
-import { useFamily } from '@/hooks/useFamily';
 import { usePerform } from '@/hooks/usePerform';
 import { deleteChild, setDayOff, setPaused } from '@/services/children';
 import { confirm } from '@/stores/confirmation';
@@ -21,11 +19,10 @@ import { confirm } from '@/stores/confirmation';
 type ChildAction = Pick<ButtonProps, 'icon' | 'surface' | 'onPress'> & { caption: string };
 
 /** What a parent can do from a child's card. */
-export function useChildActions(child: Profile): ChildAction[] {
+export function useChildActions(child: Profile, dayOff: boolean): ChildAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation<ParentNavigation>();
   const perform = usePerform();
-  const dayOff = hasDayOff(child, useFamily().readAt);
   const { id: childId, name } = child;
 
   const confirmed =

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -11,29 +11,29 @@ import Sortable from 'react-native-sortables';
 import type { ParentNavigation } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { SPACE } from '@/constants/layout';
+import type { Animal } from '@/domain/catalog';
 import { moved, withId } from '@/domain/lists';
 import { itemStartTimes } from '@/domain/routines';
-import { useFamily } from '@/hooks/useFamily';
+import type { ActivityTemplate, RoutineItem, RoutinePlan } from '@/domain/types';
 
 import { ItemRow } from './ItemRow';
-import { useEditor } from './useEditor';
-import type { RoutineFormState } from './useRoutineForm';
 
-interface ItemListProps {
-  form: RoutineFormState;
+interface ItemListProps extends Pick<RoutinePlan, 'childId' | 'items' | 'startTime'> {
+  routineId: string;
+  animal: Animal;
+  library: ActivityTemplate[];
+  setItems: (items: RoutineItem[]) => void;
   /** Scrolls along when an item is dragged to its edge. */
   scroller: AnimatedRef<ScrollView>;
 }
 
-export function ItemList({ form: { plan, setItems }, scroller }: ItemListProps): ReactElement {
+export const ItemList = memo(function ItemList(props: ItemListProps): ReactElement {
+  const { childId, routineId, items, startTime, animal, library, setItems, scroller } = props;
   const { t } = useTranslation();
   const navigation = useNavigation<ParentNavigation>();
-  const { library } = useFamily();
-  const { animal } = useEditor().child;
   const [arranging, setArranging] = useState(false);
-  const { items } = plan;
-  const startTimes = itemStartTimes(plan);
-  const forRoutine = { childId: plan.childId, routineId: plan.id };
+  const startTimes = itemStartTimes({ startTime, items });
+  const forRoutine = { childId, routineId };
 
   return (
     <>
@@ -59,7 +59,7 @@ export function ItemList({ form: { plan, setItems }, scroller }: ItemListProps):
                   item={item}
                   activity={activity}
                   animal={animal}
-                  startTime={startTimes[index] ?? plan.startTime}
+                  startTime={startTimes[index] ?? startTime}
                   arranging={arranging}
                   onEdit={() => navigation.navigate('ActivityEditor', { ...forRoutine, item })}
                   first={index === 0}
@@ -86,4 +86,4 @@ export function ItemList({ form: { plan, setItems }, scroller }: ItemListProps):
       )}
     </>
   );
-}
+});

@@ -13,6 +13,7 @@ import { Page, PageBody } from '@/components/ui/Page';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { withId } from '@/domain/lists';
 import type { Routine, RoutineKind, RoutinePlan } from '@/domain/types';
+import { useFamily } from '@/hooks/useFamily';
 import { useIsCurrentRoute } from '@/hooks/useIsCurrentRoute';
 import { usePerform } from '@/hooks/usePerform';
 import { useViewport } from '@/hooks/useViewport';
@@ -42,6 +43,7 @@ export function RoutineForm({ saved, ofKind, onShow }: RoutineFormProps): ReactE
   const tabs = useNavigation<NavigationProp<Record<RoutineKind, undefined>>>();
   const { child, holdUnsaved, handOver } = useEditor();
   const { compact } = useViewport();
+  const { library } = useFamily();
   const perform = usePerform();
   const scroller = useAnimatedRef<ScrollView>();
 
@@ -89,7 +91,16 @@ export function RoutineForm({ saved, ofKind, onShow }: RoutineFormProps): ReactE
         <RoutineFields form={form} />
         <FormError message={form.errors.items?.message} />
         {compact && summary}
-        <ItemList form={form} scroller={scroller} />
+        <ItemList
+          childId={child.id}
+          routineId={plan.id}
+          items={plan.items}
+          startTime={plan.startTime}
+          animal={child.animal}
+          library={library}
+          setItems={form.setItems}
+          scroller={scroller}
+        />
       </PageBody>
       {!compact && summary}
       <ActionBar

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useForm, useWatch, type Control, type FieldErrors, type Resolver } from 'react-hook-form';
 
 import { cleanText } from '@/domain/input';
@@ -42,19 +43,28 @@ export function useRoutineForm(saved: RoutinePlan, onRefused: () => void): Routi
     defaultValues: saved,
     resolver,
   });
-  const { errors, isSubmitted } = formState;
-  const plan = useWatch({ control }) as RoutinePlan;
+  const { errors } = formState;
+  const refused = Object.keys(errors).length > 0;
+  // Watched apart, the items keep their identity while another field changes, and their rows needn't render.
+  const plan = { ...useWatch({ control }), items: useWatch({ control, name: 'items' }) } as RoutinePlan;
 
-  const change = (changes: Partial<RoutinePlan>): void => {
-    for (const [field, value] of Object.entries(changes)) setValue(field as keyof RoutinePlan, value);
-    if (isSubmitted) void trigger();
-  };
+  const change = useCallback(
+    (changes: Partial<RoutinePlan>): void => {
+      for (const [field, value] of Object.entries(changes)) setValue(field as keyof RoutinePlan, value);
+      if (refused) void trigger();
+    },
+    [setValue, trigger, refused],
+  );
 
   // In a draft the switch follows the items. Any other routine stays as the parent switched it.
-  const setItems = (items: RoutineItem[]): void => {
-    const flips = saved.items.length === 0 && (items.length === 0 || getValues('items').length === 0);
-    change(flips ? { items, active: items.length > 0 } : { items });
-  };
+  const isDraft = saved.items.length === 0;
+  const setItems = useCallback(
+    (items: RoutineItem[]): void => {
+      const flips = isDraft && (items.length === 0 || getValues('items').length === 0);
+      change(flips ? { items, active: items.length > 0 } : { items });
+    },
+    [isDraft, getValues, change],
+  );
 
   const save = async (): Promise<boolean> => {
     let stored = false;

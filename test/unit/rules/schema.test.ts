@@ -110,7 +110,7 @@ describe('years of history', () => {
         const names = [HISTORY, ...aliases.map((match) => match[1])].join('|');
         const plan = connection.rows(`EXPLAIN QUERY PLAN ${source}`, params).map((row) => row.detail);
         // An insert's plan lists searches for orphans, which run only while a foreign key is violated.
-        const verbs = source.startsWith('INSERT') ? 'SCAN' : 'SCAN|SEARCH';
+        const verbs = source.includes('INSERT') ? 'SCAN' : 'SCAN|SEARCH';
         return plan.filter((line) => new RegExp(`^(${verbs}) (${names})\\b`).test(line));
       });
     const partialIndexes = app.rows("sqlite_schema WHERE type = 'index' AND sql LIKE '% WHERE %'");
