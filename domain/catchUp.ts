@@ -68,7 +68,7 @@ function followRoutine(
 
   const reopens = due !== null && due.cutoffAt >= now && (!edited || date >= today);
   // Only a clock that ran ahead can mark a run missed before an edit that precedes its cutoff.
-  const missedInAdvance = edited && date <= today && stored.cutoffAt >= Math.max(since, savedAt);
+  const missedInAdvance = edited && savedAt <= now && date <= today && stored.cutoffAt >= since;
   return reopens || missedInAdvance ? due : stored;
 }
 

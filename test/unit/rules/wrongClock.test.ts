@@ -194,6 +194,14 @@ describe('a clock that is set back', () => {
     expect(await app.stars()).toBe(3);
   });
 
+  it('by a day keeps last night’s missed run of a routine that has since moved', async () => {
+    const app = await openApp(milaWith(LATE));
+    await app.openAt(`${TUE}T19:00`);
+    await app.edit({ startTime: '07:00' });
+    await onWrongClock(app, `${MON}T19:00`);
+    expect(app.states()).toEqual({ [MON]: 'missed' });
+  });
+
   it('to just before a save makes no run for last night', async () => {
     const app = await openApp(milaWith(LATE), '10:00');
     await onWrongClock(app, '09:59');
