@@ -1,4 +1,4 @@
-export const FADE_MS = 125;
+const FADE_MS = 125;
 
 /** The stars fly for this long, and Done is deaf until they land. */
 export const STAR_FLIGHT_MS = 1200;

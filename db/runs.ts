@@ -4,7 +4,7 @@ import type { Period } from '@/domain/reports';
 import type { LocalDate, Run, RunRecord, Step } from '@/domain/types';
 
 import type { Sql, SqlValue } from './database';
-import { deleteRows, IN_LIST, putRows, selectRows } from './rows';
+import { deleteRows, putRows, selectRows } from './rows';
 
 async function selectRuns(sql: Sql, where: string, ...params: SqlValue[]): Promise<Run[]> {
   const [runs, steps] = await Promise.all([

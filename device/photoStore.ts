@@ -1,6 +1,6 @@
 export type PhotoSource = 'camera' | 'gallery';
 
-export type PhotoPick = { outcome: 'picked'; path: string } | { outcome: 'cancelled' | 'refused' };
+type PhotoPick = { outcome: 'picked'; path: string } | { outcome: 'cancelled' | 'refused' };
 
 /** Paths are relative to the app's documents, whose own location changes with iOS app updates. */
 export interface PhotoStore {

@@ -8,7 +8,7 @@ const step = (app: Starhop, key: string, minutes: number, stars: number) => ({
   stars,
 });
 
-export function twoChildren(app: Starhop) {
+function twoChildren(app: Starhop) {
   const morning = {
     name: app.t('examples.schoolMorning'),
     kind: 'morning',
