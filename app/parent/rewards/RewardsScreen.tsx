@@ -66,17 +66,18 @@ export function RewardsScreen(): ReactElement {
   const navigation = useNavigation<ParentNavigation>();
   const claims = useFamily().children.flatMap((asker) => asker.claims);
   // An answered claim keeps its place for this visit, or a double tap would answer the one that moved up.
-  const [askedIds] = useState(() => claims.filter(isPending).map((claim) => claim.id));
+  const [answeredEarlier] = useState(() => claims.filter((claim) => !isPending(claim)));
+  const shown = claims
+    .filter((claim) => !withId(answeredEarlier, claim.id))
+    .sort((a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id));
   const [child, chooser] = useChildChooser();
   return (
     <Page>
       <PageTitle title={t('goals.title')} />
       <PageBody>
-        {askedIds
-          .flatMap((id) => withId(claims, id) ?? [])
-          .map((claim) => (
-            <ClaimCard key={claim.id} claim={claim} />
-          ))}
+        {shown.map((claim) => (
+          <ClaimCard key={claim.id} claim={claim} />
+        ))}
         {chooser}
         {child.goals.length > 0 ? (
           <Section title={`${child.name} · ${t('common.stars', { count: child.starBalance })}`}>
