@@ -1,11 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { createElement } from 'react';
+import { createElement, useEffect, type ReactElement } from 'react';
 
 import { App } from '@/app/App';
 import { createDatabase } from '@/db/database';
 import type { Device } from '@/device/device';
+import { prepareAndroidActivity } from '@/device/expoActivity';
 import { expoClock } from '@/device/expoClock';
 import { connectExpoDatabase } from '@/device/expoDatabase';
 import { expoPhotoStore } from '@/device/expoPhotoStore';
@@ -27,5 +28,10 @@ const device: Device = {
   TimePicker: ExpoTimePicker,
 };
 
+function Starhop(): ReactElement {
+  useEffect(() => prepareAndroidActivity(), []);
+  return createElement(App, { device });
+}
+
 void preventAutoHideAsync();
-registerRootComponent(() => createElement(App, { device }));
+registerRootComponent(Starhop);

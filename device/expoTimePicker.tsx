@@ -39,7 +39,7 @@ function AndroidDialog({ value, uses24HourClock, onChange, onClose }: TimePicker
 function IosSpinner(props: TimePickerProps): ReactElement {
   const { value, label, language, uses24HourClock, night, onChange, onClose, Frame } = props;
   return (
-    <Frame label={label} onClose={onClose}>
+    <Frame label={label} onAccept={() => onChange(value)} onClose={onClose}>
       <DateTimePicker
         mode="time"
         display="spinner"

@@ -10,6 +10,6 @@ export interface TimePickerProps {
   night: boolean;
   onChange: (time: string) => void;
   onClose: () => void;
-  /** The app's own dialog, with a button that closes it, for a picker that brings no dialog itself. */
-  Frame: ComponentType<PropsWithChildren<{ label: string; onClose: () => void }>>;
+  /** The app's own dialog, with its OK button, for a picker that brings no dialog itself. */
+  Frame: ComponentType<PropsWithChildren<{ label: string; onAccept: () => void; onClose: () => void }>>;
 }

@@ -9,7 +9,7 @@ import { useLook } from '@/hooks/useLook';
 import { Gradient } from './Backdrop';
 import { Text } from './Text';
 
-export type DialogProps = PropsWithChildren<{ label: string; onClose: () => void }>;
+type DialogProps = PropsWithChildren<{ label: string; onClose: () => void }>;
 
 /** Open for as long as it is mounted. */
 export function Dialog({ label, onClose, children }: DialogProps): ReactElement {

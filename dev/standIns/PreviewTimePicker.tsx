@@ -11,7 +11,7 @@ export function PreviewTimePicker({
   Frame,
 }: TimePickerProps): ReactElement {
   return (
-    <Frame label={label} onClose={onClose}>
+    <Frame label={label} onAccept={() => onChange(value)} onClose={onClose}>
       <input
         type="time"
         className="time-input"

@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { Connection } from '@/db/database';
 import { connectExpoDatabase, DATABASE_NAME } from '@/device/expoDatabase';
@@ -18,7 +18,7 @@ export function failNextWrite(): void {
 }
 
 async function wipeDatabase(): Promise<void> {
-  await (await connectExpoDatabase()).closeAsync();
+  await (await openDatabaseAsync(DATABASE_NAME)).closeAsync();
   await deleteDatabaseAsync(DATABASE_NAME);
 }
 
@@ -31,7 +31,7 @@ export async function connectPreviewDatabase(): Promise<Connection> {
   const real = await connectExpoDatabase();
   sqlActivity.openedAt = performance.now();
   return {
-    execAsync: (source) => real.execAsync(source),
+    execAsync: real.execAsync,
     async withTransactionAsync(task) {
       await real.withTransactionAsync(task);
       sqlActivity.committedAt = performance.now();

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Dialog, type DialogProps } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/Dialog';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
+import type { TimePickerProps } from '@/device/timePicker';
 import type { WallTime } from '@/domain/types';
 import { useDevice } from '@/hooks/useDevice';
 import { useFormat } from '@/hooks/useFormat';
@@ -14,20 +15,24 @@ import { useLook } from '@/hooks/useLook';
 
 import { FormRow } from './FormRow';
 
-function PickerFrame({ children, ...dialog }: DialogProps): ReactElement {
+const PickerFrame: TimePickerProps['Frame'] = ({ children, onAccept, ...dialog }) => {
   const { t } = useTranslation();
+  const accept = (): void => {
+    onAccept();
+    dialog.onClose();
+  };
   return (
     <Dialog {...dialog}>
       {children}
-      <Button surface="filled" label={t('common.ok')} onPress={dialog.onClose} />
+      <Button surface="filled" label={t('common.ok')} onPress={accept} />
     </Dialog>
   );
-}
+};
 
 interface TimeRowProps {
   label: string;
   value: WallTime | null;
-  /** For an optional time: what the row says without one, and the time that a tap starts from. */
+  /** For an optional time: what the row says without one, and the time that the picker starts from. */
   unset?: { text: string; suggestion: WallTime };
   error?: string;
   onChange: (time: WallTime) => void;
@@ -48,11 +53,11 @@ export function TimeRow({
   // A form that is kept behind the lock must not leave its picker over the child's screen.
   const focused = useIsFocused();
   const [picking, setPicking] = useState(false);
+  const dialled = value ?? unset?.suggestion;
   const text = value ? format.time(value) : unset?.text;
 
   const open = (): void => {
     Keyboard.dismiss();
-    if (!value && unset) onChange(unset.suggestion);
     setPicking(true);
   };
 
@@ -64,9 +69,9 @@ export function TimeRow({
         </Text>
       </Tappable>
       {children}
-      {picking && focused && value !== null && (
+      {picking && focused && dialled !== undefined && (
         <TimePicker
-          value={value}
+          value={dialled}
           label={label}
           language={i18n.language}
           uses24HourClock={format.uses24HourClock}
