@@ -4,8 +4,7 @@ import { nextRun } from '@/domain/agenda';
 import { dateAt, instantOf, MINUTE, shiftDate, wallTimeAt, weekdayOf } from '@/domain/calendar';
 import { queryClient } from '@/hooks/queryClient';
 import { loadFamily } from '@/services/family';
-import { syncReminders } from '@/services/reminders';
-import { noteReminderHealth } from '@/stores/reminderHealth';
+import { refreshReminders } from '@/stores/reminderHealth';
 import type { HeldReminder } from '@/test/support/memoryScheduler';
 
 import { heard, previewDevice as device } from './previewDevice';
@@ -25,7 +24,7 @@ async function load(children: ChildSeed[], history?: HistorySeed): Promise<void>
   const ids = await seedFamily(device, children);
   if (history) await seedHistory(device, ids, history);
   previewScheduler.status = 'granted';
-  noteReminderHealth(await syncReminders(device));
+  await refreshReminders(device);
   await queryClient.invalidateQueries();
   if (ids[0]) openChildPlace({ screen: 'home', childId: ids[0] });
 }

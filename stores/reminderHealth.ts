@@ -1,8 +1,11 @@
 import { create } from 'zustand';
 
-import type { ReminderHealth } from '@/services/reminders';
+import type { Device } from '@/device/device';
+import { syncReminders, type ReminderHealth } from '@/services/reminders';
 
 /** The outcome of the latest sync, or null before the first. */
 export const useReminderHealth = create<ReminderHealth | null>(() => null);
 
-export const noteReminderHealth = (health: ReminderHealth): void => useReminderHealth.setState(health);
+export async function refreshReminders(device: Device): Promise<void> {
+  useReminderHealth.setState(await syncReminders(device));
+}

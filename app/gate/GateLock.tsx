@@ -11,10 +11,12 @@ import { Icon } from '@/components/common/Icon';
 import { ParentLook } from '@/components/common/Looks';
 import { Tappable } from '@/components/common/Tappable';
 import { TARGET } from '@/constants/layout';
-import type { Run } from '@/domain/types';
+import { unlockEnd, unlockHolds } from '@/domain/gate';
+import type { Instant, Run } from '@/domain/types';
 import { useDevice } from '@/hooks/useDevice';
 import { useFamily } from '@/hooks/useFamily';
 import { useLook } from '@/hooks/useLook';
+import { useOnTick } from '@/hooks/useOnTick';
 
 import { GateQuestion } from './GateQuestion';
 import { RunOptions } from './RunOptions';
@@ -26,10 +28,20 @@ export function GateLock({ run }: { run?: Run }): ReactElement {
   const { gateOn } = useFamily().settings;
   const { night } = useLook().palette;
   const [stage, setStage] = useState<'closed' | 'question' | 'options'>('closed');
+  const [openUntil, setOpenUntil] = useState<Instant | null>(null);
 
   const close = (): void => setStage('closed');
   const enterParentArea = (): void => openParentArea(clock.now());
-  const pass = (): void => (run ? setStage('options') : enterParentArea());
+  const pass = (): void => {
+    if (!run) return enterParentArea();
+    setOpenUntil(unlockEnd(clock.now()));
+    setStage('options');
+  };
+
+  // Options that a parent walked away from run out as the parent area would.
+  useOnTick((now) => {
+    if (stage === 'options' && !unlockHolds(openUntil, now)) close();
+  });
 
   return (
     <>

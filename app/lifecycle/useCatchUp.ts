@@ -6,9 +6,8 @@ import { queryClient } from '@/hooks/queryClient';
 import { useDevice } from '@/hooks/useDevice';
 import { useFamily } from '@/hooks/useFamily';
 import { useOnTick } from '@/hooks/useOnTick';
-import { syncReminders } from '@/services/reminders';
 import { catchUp } from '@/services/write';
-import { noteReminderHealth } from '@/stores/reminderHealth';
+import { refreshReminders } from '@/stores/reminderHealth';
 
 import { useOnForeground } from './useOnForeground';
 
@@ -24,7 +23,7 @@ export function useCatchUp(): void {
     mutationFn: () => catchUp(device),
     // Nobody tapped, so nobody would try again.
     retry: true,
-    onSuccess: () => void syncReminders(device).then(noteReminderHealth),
+    onSuccess: () => void refreshReminders(device),
   });
 
   const refresh = (): void => {

@@ -5,8 +5,8 @@ import type { ReminderTap } from '@/device/reminderScheduler';
 import { firstScreen } from '@/domain/firstScreen';
 import { useDevice } from '@/hooks/useDevice';
 import { useFamily } from '@/hooks/useFamily';
-import { syncReminders, wantedReminders } from '@/services/reminders';
-import { noteReminderHealth } from '@/stores/reminderHealth';
+import { wantedReminders } from '@/services/reminders';
+import { refreshReminders } from '@/stores/reminderHealth';
 
 /** Syncs at launch and whenever the wanted reminders change, so that no screen has to remember to. */
 export function useReminderSync(): void {
@@ -18,7 +18,7 @@ export function useReminderSync(): void {
   const revisions = routines.map((routine) => routine.revision).join();
 
   useEffect(() => {
-    void syncReminders(device).then(noteReminderHealth);
+    void refreshReminders(device);
   }, [device, wanted, revisions]);
 }
 

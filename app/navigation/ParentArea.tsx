@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useGateTimeout } from '@/app/gate/useGateTimeout';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useFamily } from '@/hooks/useFamily';
 import { useIsCurrentRoute } from '@/hooks/useIsCurrentRoute';
+import { NoteTouch } from '@/hooks/useNoteTouch';
 import { useUnsavedFormCount } from '@/stores/unsavedForms';
 
 import { ParentStack } from './ParentStack';
@@ -25,10 +26,16 @@ export function ParentArea(): ReactElement | null {
         return false;
       }}
     >
-      <ParentStack hasChildren={hasChildren} />
+      <NoteTouch value={noteTouch}>
+        <ParentStack hasChildren={hasChildren} />
+      </NoteTouch>
       {open && <ConfirmDialog />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ open: { flex: 1 }, locked: { display: 'none' } });
+const styles = StyleSheet.create({
+  open: { flex: 1 },
+  // iOS destroys the native views of what isn't displayed, and there the root navigator detaches it anyway.
+  locked: Platform.OS === 'ios' ? { flex: 1 } : { display: 'none' },
+});

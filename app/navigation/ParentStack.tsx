@@ -24,7 +24,8 @@ export const ParentStack = memo(function ParentStack({
   return (
     <Stack.Navigator
       initialRouteName={hasChildren ? 'Tabs' : 'Welcome'}
-      screenOptions={{ headerShown: false }}
+      // Swiping back from anywhere, which iOS 26 allows, would compete with dragging a step.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children }) => <Backdrop>{children}</Backdrop>}
     >
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

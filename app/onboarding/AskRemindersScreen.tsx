@@ -6,9 +6,8 @@ import { PICTURES } from '@/components/art/pictures';
 import { Button } from '@/components/common/Button';
 import { Message, type MessageProps } from '@/components/ui/Message';
 import { Page, PageBody } from '@/components/ui/Page';
+import { useAskForReminders } from '@/hooks/useAskForReminders';
 import { useDevice } from '@/hooks/useDevice';
-import { askForReminders } from '@/services/reminders';
-import { noteReminderHealth } from '@/stores/reminderHealth';
 
 import { SetupSteps } from './SetupSteps';
 
@@ -39,13 +38,9 @@ function Ask({ acceptLabel, onAccept, onDecline, ...message }: AskProps): ReactE
 
 export function AskRemindersScreen({ navigation, route }: ParentScreenProps<'AskReminders'>): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
-
+  const askForReminders = useAskForReminders();
   const ask = async (): Promise<void> => {
-    const health = await askForReminders(device);
-    noteReminderHealth(health);
-    const mayRingLate = health === 'granted' && device.systemSettings.openExactAlarms !== null;
-    navigation.replace(mayRingLate ? 'AskExactReminders' : 'RoutineEditor', route.params);
+    navigation.replace((await askForReminders()) ? 'AskExactReminders' : 'RoutineEditor', route.params);
   };
 
   return (

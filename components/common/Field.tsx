@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '@/constants/layout';
 import { FONTS, MAX_FONT_SCALE, TEXT_SIZES } from '@/constants/type';
 import { useLook } from '@/hooks/useLook';
+import { useNoteTouch } from '@/hooks/useNoteTouch';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -13,9 +14,11 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
 
 export function Field({ label, invalid, ...rest }: FieldProps): ReactElement {
   const { palette } = useLook();
+  const noteTouch = useNoteTouch();
   return (
     <TextInput
       aria-label={label}
+      onChange={() => noteTouch?.()}
       autoComplete="off"
       maxFontSizeMultiplier={MAX_FONT_SCALE.parent}
       keyboardAppearance={palette.night ? 'dark' : 'light'}

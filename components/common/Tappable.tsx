@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, type PressableProps } from 'react-native';
 
 import { TARGET } from '@/constants/layout';
 import { useLook } from '@/hooks/useLook';
+import { useNoteTouch } from '@/hooks/useNoteTouch';
 
 import { useBoxStyle, type BoxStyleProps } from './Box';
 
@@ -15,12 +16,16 @@ export interface TappableProps extends BoxStyleProps, Omit<PressableProps, 'styl
 /** A box that can be tapped: large enough for its user, labelled, and visibly pressed. */
 export function Tappable({ label, onPress, ...props }: TappableProps): ReactElement {
   const target = TARGET[useLook().voice];
+  const noteTouch = useNoteTouch();
   const [style, rest] = useBoxStyle(props);
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => {
+        noteTouch?.();
+        onPress();
+      }}
       style={({ pressed }) => [
         { minWidth: target, minHeight: target },
         pressed && styles.pressed,

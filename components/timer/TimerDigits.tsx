@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { secondsLeft, timerText } from '@/domain/timer';
 import type { Step } from '@/domain/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTimer } from '@/stores/timer';
 
 function inWholeMinutes(t: TFunction, left: number): string {
@@ -18,10 +18,7 @@ export function TimerDigits({ step, fontSize }: { step: Step; fontSize: number }
   const { t } = useTranslation();
   const left = useTimer((timer) => secondsLeft(step, timer.now));
   const spoken = inWholeMinutes(t, left);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken]);
+  useAnnouncement(spoken);
 
   return (
     <Text

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { usePhotoOnItsWay } from '@/stores/photoOnItsWay';
 
 import { EvenRow } from './EvenRow';
 
@@ -24,6 +25,7 @@ export function ActionBar({
 }: PropsWithChildren<ActionBarProps>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const photoOnItsWay = usePhotoOnItsWay();
   const alone = !onSave && !children;
   return (
     <EvenRow>
@@ -35,7 +37,15 @@ export function ActionBar({
         onPress={navigation.goBack}
         style={styles.back}
       />
-      {onSave && <Button grow surface="filled" label={saveLabel ?? t('common.save')} onPress={onSave} />}
+      {onSave && (
+        <Button
+          grow
+          surface="filled"
+          disabled={photoOnItsWay}
+          label={saveLabel ?? t('common.save')}
+          onPress={onSave}
+        />
+      )}
       {children}
       {removal && <Button surface="danger" icon={Trash} caption={null} {...removal} />}
     </EvenRow>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Box } from '@/components/common/Box';
@@ -9,11 +9,13 @@ import { MAX_CONTENT_WIDTH, SPACE } from '@/constants/layout';
 export function Page({ full, children }: PropsWithChildren<{ full?: boolean }>): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
-      <Box grow padding="medium" style={[styles.column, !full && styles.narrow]}>
-        {children}
-      </Box>
-    </KeyboardAvoidingView>
+    <View style={[styles.column, !full && styles.narrow]}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
+        <Box grow padding="medium">
+          {children}
+        </Box>
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -37,7 +39,7 @@ export function PageBody({ centered, ...rest }: PropsWithChildren<PageBodyProps>
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: '100%', alignSelf: 'center' },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
   narrow: { maxWidth: MAX_CONTENT_WIDTH },
   body: { flexGrow: 1, gap: SPACE.small },
   centered: { justifyContent: 'center', gap: SPACE.large },

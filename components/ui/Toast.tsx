@@ -1,12 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/common/Text';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { FADE_IN } from '@/constants/motion';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLook } from '@/hooks/useLook';
 import { useToast } from '@/stores/toast';
 
@@ -18,13 +19,14 @@ export function Toast(): ReactElement | null {
   const { palette } = useLook();
   const { top } = useSafeAreaInsets();
   const toast = useToast();
+  const text = toast.message && t(`common.${toast.message}`);
+  useAnnouncement(text);
 
   useEffect(() => {
     if (!toast.message) return;
-    AccessibilityInfo.announceForAccessibility(t(`common.${toast.message}`));
     const timeout = setTimeout(() => useToast.setState({ message: null }), SHOWN_MS[toast.message]);
     return () => clearTimeout(timeout);
-  }, [toast, t]);
+  }, [toast]);
 
   if (!toast.message) return null;
   const backgroundColor = toast.message === 'saved' ? palette.success : palette.text;
@@ -34,7 +36,7 @@ export function Toast(): ReactElement | null {
       style={[styles.toast, FADE_IN, { top: top + BELOW_HEADING, backgroundColor }]}
     >
       <Text centered strong tone="onAccent">
-        {t(`common.${toast.message}`)}
+        {text}
       </Text>
     </Animated.View>
   );

@@ -45,6 +45,15 @@ test('handing over locks at once, also across a restart', async ({ app }) => {
   await expect(app.heading('Mila’s morning')).toBeVisible();
 });
 
+test('Skip and Undo that were left open run out after ten minutes', async ({ app }) => {
+  await app.openWith([MILA]);
+  await app.start();
+  await app.passGate();
+  await expect(app.button('Parent area')).toBeVisible();
+  await app.setTime('07:12');
+  await expect(app.button('Parent area')).toBeHidden();
+});
+
 test('the gate can be made harder, or switched off', async ({ app }) => {
   const change = async (setting: string) => {
     await app.tab('Settings');

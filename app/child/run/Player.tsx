@@ -30,7 +30,7 @@ const DIGITS_SHARE = 0.066;
 
 export function Player({ child, run, step }: { child: Profile; run: Run; step: Step }): ReactElement {
   const { t } = useTranslation();
-  const { width, height, landscape } = useViewport();
+  const { width, height, landscape, compact } = useViewport();
   const done = useDone(step);
   useStepCues(step);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -48,7 +48,9 @@ export function Player({ child, run, step }: { child: Profile; run: Run; step: S
       <Box grow row gap="huge">
         {landscape && stage}
         <Box style={[styles.column, { width: controlsWidth }]}>
-          <StepStrip steps={run.steps} current={step} animal={child.animal} width={controlsWidth} />
+          {!(landscape && compact) && (
+            <StepStrip steps={run.steps} current={step} animal={child.animal} width={controlsWidth} />
+          )}
           <Box grow centered gap="tiny" style={styles.middle}>
             {!landscape && stage}
             <StepName name={step.name} width={controlsWidth} />

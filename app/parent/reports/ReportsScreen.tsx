@@ -39,13 +39,15 @@ export function ReportsScreen(): ReactElement {
   return (
     <Page>
       <PageTitle title={t('tabs.reports')}>
-        <Chips
-          label={t('reports.period')}
-          options={PERIOD_UNITS}
-          value={unit}
-          labelOf={(option) => t(`reports.${option}`)}
-          onChange={setUnit}
-        />
+        <Box grow>
+          <Chips
+            label={t('reports.period')}
+            options={PERIOD_UNITS}
+            value={unit}
+            labelOf={(option) => t(`reports.${option}`)}
+            onChange={setUnit}
+          />
+        </Box>
       </PageTitle>
       <PageBody>
         {chooser}

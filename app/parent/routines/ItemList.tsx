@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { Platform, type ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
@@ -31,6 +31,7 @@ export const ItemList = memo(function ItemList(props: ItemListProps): ReactEleme
   const { childId, routineId, items, startTime, animal, library, setItems, scroller } = props;
   const { t } = useTranslation();
   const navigation = useNavigation<ParentNavigation>();
+  const focused = useIsFocused();
   const [arranging, setArranging] = useState(false);
   const startTimes = itemStartTimes({ startTime, items });
   const forRoutine = { childId, routineId };
@@ -39,6 +40,8 @@ export const ItemList = memo(function ItemList(props: ItemListProps): ReactEleme
     <>
       {items.length > 0 && (
         <Sortable.Grid
+          // On iOS its gestures are lost while another screen covers it.
+          key={String(Platform.OS === 'ios' && focused)}
           customHandle
           data={items}
           rowGap={SPACE.tiny}

@@ -9,28 +9,26 @@ import { Box } from '@/components/common/Box';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { useAskForReminders } from '@/hooks/useAskForReminders';
 import { useDevice } from '@/hooks/useDevice';
-import { askForReminders, syncReminders } from '@/services/reminders';
-import { noteReminderHealth, useReminderHealth } from '@/stores/reminderHealth';
+import { refreshReminders, useReminderHealth } from '@/stores/reminderHealth';
 
 /** Says why reminders won't ring, beside the one thing that mends it. */
 export function ReminderBanner({ childId }: { childId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation<ParentNavigation>();
   const device = useDevice();
+  const askForReminders = useAskForReminders();
   const health = useReminderHealth();
   if (health === null || health === 'granted') return null;
 
   const ask = async (): Promise<void> => {
-    const answer = await askForReminders(device);
-    noteReminderHealth(answer);
-    if (answer === 'granted' && device.systemSettings.openExactAlarms)
-      navigation.navigate('AskExactReminders', { childId });
+    if (await askForReminders()) navigation.navigate('AskExactReminders', { childId });
   };
   const remedies = {
     undetermined: { label: t('routine.turnOn'), onPress: ask },
     denied: { label: t('common.openSettings'), onPress: device.systemSettings.openAppSettings },
-    failed: { label: t('failure.retry'), onPress: () => syncReminders(device).then(noteReminderHealth) },
+    failed: { label: t('failure.retry'), onPress: () => refreshReminders(device) },
   };
 
   return (

@@ -3,12 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { Box } from '@/components/common/Box';
 import { Text } from '@/components/common/Text';
+import { EvenRow } from '@/components/ui/EvenRow';
 import { SPACE } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export function FormError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" tone="danger" size="caption" strong>
+    <Text role="alert" tone="danger" size="caption" strong>
       {message}
     </Text>
   );
@@ -22,7 +25,7 @@ export function FormRow({
 }: PropsWithChildren<{ label: string; error?: string }>): ReactElement {
   return (
     <Box gap="tiny">
-      <Box row gap="tiny" style={styles.row}>
+      <EvenRow>
         {/* The control carries the label for screen readers. */}
         <Box aria-hidden surface="tint" style={styles.label}>
           <Text size="caption" strong>
@@ -30,14 +33,13 @@ export function FormRow({
           </Text>
         </Box>
         {children}
-      </Box>
+      </EvenRow>
       <FormError message={error} />
     </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'stretch' },
   label: {
     width: '34%',
     justifyContent: 'center',

@@ -9,6 +9,7 @@ import { Button } from '@/components/common/Button';
 import { EvenRow } from '@/components/ui/EvenRow';
 import type { PhotoSource } from '@/device/photoStore';
 import { useDevice } from '@/hooks/useDevice';
+import { usePhotoOnItsWay } from '@/stores/photoOnItsWay';
 
 import { FormError } from './FormRow';
 
@@ -20,11 +21,13 @@ interface PhotoButtonsProps {
 export function PhotoButtons({ path, onChange }: PhotoButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { photos, systemSettings } = useDevice();
+  const busy = usePhotoOnItsWay();
   const [trouble, setTrouble] = useState<'refused' | 'failed'>();
   const [recovered, setRecovered] = useState<string | null>(null);
 
   useEffect(() => {
     photos.recoverInterrupted().then(setRecovered, () => setTrouble('failed'));
+    return () => usePhotoOnItsWay.setState(false);
   }, [photos]);
 
   const choose = (chosen: string | null): void => {
@@ -33,16 +36,24 @@ export function PhotoButtons({ path, onChange }: PhotoButtonsProps): ReactElemen
   };
 
   const pick = async (source: PhotoSource): Promise<void> => {
-    const pick = await photos.pick(source).catch(() => ({ outcome: 'failed' }) as const);
-    setTrouble(pick.outcome === 'refused' || pick.outcome === 'failed' ? pick.outcome : undefined);
-    if (pick.outcome === 'picked') choose(pick.path);
+    usePhotoOnItsWay.setState(true);
+    const result = await photos.pick(source).catch(() => ({ outcome: 'failed' }) as const);
+    usePhotoOnItsWay.setState(false);
+    setTrouble(result.outcome === 'refused' || result.outcome === 'failed' ? result.outcome : undefined);
+    if (result.outcome === 'picked') choose(result.path);
   };
 
   return (
     <Box gap="tiny">
       <EvenRow>
-        <Button grow icon={Camera} label={t('photo.camera')} onPress={() => pick('camera')} />
-        <Button grow icon={Gallery} label={t('photo.gallery')} onPress={() => pick('gallery')} />
+        <Button grow disabled={busy} icon={Camera} label={t('photo.camera')} onPress={() => pick('camera')} />
+        <Button
+          grow
+          disabled={busy}
+          icon={Gallery}
+          label={t('photo.gallery')}
+          onPress={() => pick('gallery')}
+        />
       </EvenRow>
       {recovered !== null && (
         <Button icon={Camera} label={t('photo.recovered')} onPress={() => choose(recovered)} />
