@@ -16,16 +16,19 @@ import { runToPlay } from '@/domain/agenda';
 import { runningStep } from '@/domain/runs';
 import type { Profile, Run } from '@/domain/types';
 import { useFamily } from '@/hooks/useFamily';
+import { useJustAppeared } from '@/hooks/useJustAppeared';
 
 /** One tap and no gate, but only while the sibling has a run to play. */
 function SiblingButton({ sibling }: { sibling: Profile }): ReactElement | null {
   const { t } = useTranslation();
   const run = runToPlay(sibling, useFamily());
+  const justAppeared = useJustAppeared();
   if (!run) return null;
   const step = runningStep(run);
   const childId = sibling.id;
   return (
     <Tappable
+      deaf={justAppeared}
       label={t('home.switchTo', { name: sibling.name })}
       onPress={() =>
         openChildPlace(step ? { screen: 'player', childId, runId: run.id } : { screen: 'home', childId })
@@ -69,7 +72,14 @@ export function ChildHeader({
         style={styles.stars}
       >
         <Art drawing={PICTURES.star} size={30} />
-        <Text strong size="title" testID="stars-today" maxFontSizeMultiplier={1.1}>
+        <Text
+          strong
+          centered
+          size="title"
+          testID="stars-today"
+          maxFontSizeMultiplier={1}
+          style={styles.count}
+        >
           {child.starsToday}
         </Text>
       </Figure>
@@ -81,5 +91,7 @@ export function ChildHeader({
 const styles = StyleSheet.create({
   header: { height: TARGET.child },
   siblings: { gap: SPACE.tiny, paddingLeft: SPACE.tiny },
-  stars: { height: 52, paddingHorizontal: SPACE.medium },
+  stars: { height: 52, paddingHorizontal: SPACE.small },
+  // Room for two digits, so that the star stays where the flying ones land.
+  count: { minWidth: 29 },
 });

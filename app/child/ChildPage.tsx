@@ -7,21 +7,19 @@ import { Backdrop } from '@/components/common/Backdrop';
 import { ChildLook } from '@/components/common/Looks';
 import { Page } from '@/components/ui/Page';
 import { FADE_IN } from '@/constants/motion';
-import { agendaOf, isNight } from '@/domain/agenda';
+import { isNight } from '@/domain/agenda';
 import type { Profile, Run } from '@/domain/types';
 import { useFamily } from '@/hooks/useFamily';
 
 interface ChildPageProps {
   child: Profile;
-  /** The run on screen, if it isn't simply the child's current one. */
-  run?: Run;
+  run: Run | undefined;
   full?: boolean;
 }
 
 /** A page in the child's own colours, by day or by night. */
 export function ChildPage({ child, run, full, children }: PropsWithChildren<ChildPageProps>): ReactElement {
-  const family = useFamily();
-  const night = isNight(run ?? agendaOf(child, family).current, family.readAt);
+  const night = isNight(run, useFamily().readAt);
   return (
     <ChildLook child={child} night={night}>
       <StatusBar style={night ? 'light' : 'dark'} />

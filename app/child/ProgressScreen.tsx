@@ -1,9 +1,7 @@
-import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { goHome } from '@/app/navigation/places';
 import { Art } from '@/components/art/Art';
 import { PICTURES } from '@/components/art/pictures';
 import { Box } from '@/components/common/Box';
@@ -11,13 +9,10 @@ import { Figure } from '@/components/common/Figure';
 import { Text } from '@/components/common/Text';
 import { Avatar } from '@/components/ui/Avatar';
 import { GoalBar } from '@/components/ui/GoalBar';
-import { MainAction } from '@/components/ui/MainAction';
-import { PageBody } from '@/components/ui/Page';
-import { PageTitle } from '@/components/ui/PageTitle';
 import { useChild } from '@/hooks/useChild';
 import { useViewport } from '@/hooks/useViewport';
 
-import { ChildPage } from './ChildPage';
+import { SidePage } from './SidePage';
 import { WeekBadges } from './WeekBadges';
 
 export function ProgressScreen(): ReactElement {
@@ -25,30 +20,26 @@ export function ProgressScreen(): ReactElement {
   const child = useChild();
   const { compact } = useViewport();
   return (
-    <ChildPage child={child}>
-      <PageTitle title={t('home.progress')} picture={<Art drawing={PICTURES.trophy} size={40} />} />
-      <PageBody>
-        <Figure
-          centered
-          surface="card"
-          padding="medium"
-          label={t('common.stars', { count: child.starBalance })}
-          style={styles.total}
-        >
-          {!compact && <Avatar child={child} size={150} />}
-          <Box row>
-            <Art drawing={PICTURES.star} size={64} />
-            <Text strong maxFontSizeMultiplier={1} style={styles.balance}>
-              {child.starBalance}
-            </Text>
-          </Box>
-          <Text tone="muted">{t('progress.myStars')}</Text>
-        </Figure>
-        <WeekBadges childId={child.id} />
-        <GoalBar child={child} />
-      </PageBody>
-      <MainAction icon={House} label={t('common.home')} onPress={goHome} />
-    </ChildPage>
+    <SidePage child={child} title={t('home.progress')} picture={PICTURES.trophy}>
+      <Figure
+        centered
+        surface="card"
+        padding="medium"
+        label={t('common.stars', { count: child.starBalance })}
+        style={styles.total}
+      >
+        {!compact && <Avatar child={child} size={150} />}
+        <Box row>
+          <Art drawing={PICTURES.star} size={64} />
+          <Text strong maxFontSizeMultiplier={1} style={styles.balance}>
+            {child.starBalance}
+          </Text>
+        </Box>
+        <Text tone="muted">{t('progress.myStars')}</Text>
+      </Figure>
+      <WeekBadges childId={child.id} />
+      <GoalBar child={child} />
+    </SidePage>
   );
 }
 

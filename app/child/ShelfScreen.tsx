@@ -1,8 +1,6 @@
-import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goHome } from '@/app/navigation/places';
 import { Art, type Drawing } from '@/components/art/Art';
 import { PICTURES } from '@/components/art/pictures';
 import { Box } from '@/components/common/Box';
@@ -11,22 +9,37 @@ import { Text } from '@/components/common/Text';
 import { GoalProgress } from '@/components/ui/GoalBar';
 import { GoalPicture } from '@/components/ui/GoalPicture';
 import { Message } from '@/components/ui/Message';
-import { PageBody } from '@/components/ui/Page';
-import { PageTitle } from '@/components/ui/PageTitle';
 import { RowText } from '@/components/ui/RowText';
+import { Tick } from '@/components/ui/Tick';
+import { withId } from '@/domain/lists';
 import { isAwaited, latestAnswers, starsNeeded } from '@/domain/rewards';
-import type { Goal, Profile } from '@/domain/types';
+import type { Claim, Goal, Profile } from '@/domain/types';
 import { useChild } from '@/hooks/useChild';
 import { usePerform } from '@/hooks/usePerform';
 import { askForReward } from '@/services/rewards';
 
-import { ChildPage } from './ChildPage';
+import { SidePage } from './SidePage';
 
 function Notice({ picture, text }: { picture: Drawing; text: string }): ReactElement {
   return (
     <Box row surface="tint" padding="medium" gap="medium">
       <Art drawing={picture} size={40} />
       <Text grow>{text}</Text>
+    </Box>
+  );
+}
+
+function Answer({ claim: { state, rewardName: name }, goal }: { claim: Claim; goal?: Goal }): ReactElement {
+  const { t } = useTranslation();
+  if (state === 'declined') return <Notice picture={PICTURES.heart} text={t('shelf.declined', { name })} />;
+  return (
+    <Box centered surface="highlight" padding="medium">
+      <Box row gap="large">
+        <Art drawing={PICTURES.party} size={56} />
+        {goal && <GoalPicture goal={goal} size={104} />}
+      </Box>
+      <Text centered>{t('shelf.approved', { name })}</Text>
+      <Tick size={40} />
     </Box>
   );
 }
@@ -66,24 +79,16 @@ export function ShelfScreen(): ReactElement {
   const { t } = useTranslation();
   const child = useChild();
   return (
-    <ChildPage child={child}>
-      <PageTitle title={t('home.rewards')} picture={<Art drawing={PICTURES.gift} size={40} />} />
-      <PageBody>
-        {latestAnswers(child.claims).map(({ id, state, rewardName: name }) =>
-          state === 'approved' ? (
-            <Notice key={id} picture={PICTURES.party} text={t('shelf.approved', { name })} />
-          ) : (
-            <Notice key={id} picture={PICTURES.heart} text={t('shelf.declined', { name })} />
-          ),
-        )}
-        {child.goals.map((goal) => (
-          <ShelfGoal key={goal.id} child={child} goal={goal} />
-        ))}
-        {child.goals.length === 0 && (
-          <Message picture={PICTURES.gift} title={t('shelf.empty')} text={t('shelf.emptyHint')} />
-        )}
-      </PageBody>
-      <Button icon={House} label={t('common.home')} onPress={goHome} />
-    </ChildPage>
+    <SidePage child={child} title={t('home.rewards')} picture={PICTURES.gift}>
+      {latestAnswers(child.claims).map((claim) => (
+        <Answer key={claim.id} claim={claim} goal={withId(child.goals, claim.goalId)} />
+      ))}
+      {child.goals.map((goal) => (
+        <ShelfGoal key={goal.id} child={child} goal={goal} />
+      ))}
+      {child.goals.length === 0 && (
+        <Message picture={PICTURES.gift} title={t('shelf.empty')} text={t('shelf.emptyHint')} />
+      )}
+    </SidePage>
   );
 }

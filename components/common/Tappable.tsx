@@ -10,11 +10,13 @@ import { useBoxStyle, type BoxStyleProps } from './Box';
 export interface TappableProps extends BoxStyleProps, Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   label: string;
   onPress: () => unknown;
+  /** Ignores taps for a moment, without greying out as `disabled` does. */
+  deaf?: boolean;
   children?: ReactNode;
 }
 
 /** A box that can be tapped: large enough for its user, labelled, and visibly pressed. */
-export function Tappable({ label, onPress, ...props }: TappableProps): ReactElement {
+export function Tappable({ label, onPress, deaf, disabled, ...props }: TappableProps): ReactElement {
   const target = TARGET[useLook().voice];
   const noteTouch = useNoteTouch();
   const [style, rest] = useBoxStyle(props);
@@ -22,6 +24,7 @@ export function Tappable({ label, onPress, ...props }: TappableProps): ReactElem
     <Pressable
       role="button"
       aria-label={label}
+      disabled={disabled || deaf}
       onPress={() => {
         noteTouch?.();
         onPress();
@@ -29,7 +32,7 @@ export function Tappable({ label, onPress, ...props }: TappableProps): ReactElem
       style={({ pressed }) => [
         { minWidth: target, minHeight: target },
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        disabled && styles.disabled,
         style,
       ]}
       {...rest}

@@ -9,6 +9,7 @@ import { Icon } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { Text } from '@/components/common/Text';
 import { SPACE } from '@/constants/layout';
+import { useJustAppeared } from '@/hooks/useJustAppeared';
 import { useLook } from '@/hooks/useLook';
 import { useViewport } from '@/hooks/useViewport';
 
@@ -22,6 +23,8 @@ export function TabBar({ tabs, state, navigation }: TabBarProps): ReactElement {
   const { t } = useTranslation();
   const { palette } = useLook();
   const { contentWidth } = useViewport();
+  // An editor's Save button was here a moment ago.
+  const justAppeared = useJustAppeared();
   return (
     <Box row gap="none" surface="tint" role="tablist" style={[styles.bar, { width: contentWidth }]}>
       {tabs.map(({ route, label, icon, waiting = 0 }) => {
@@ -33,6 +36,7 @@ export function TabBar({ tabs, state, navigation }: TabBarProps): ReactElement {
             centered
             gap="tiny"
             role="tab"
+            deaf={justAppeared}
             aria-selected={selected}
             label={waiting > 0 ? t('tabs.waiting', { tab: label, number: waiting }) : label}
             onPress={() => navigation.navigate(route)}

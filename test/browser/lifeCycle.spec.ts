@@ -38,6 +38,28 @@ test('a night passes on an open Child Home, without a tap', async ({ app }) => {
   ]);
 });
 
+test('a Reward Shelf that was left open gives way to the routine', async ({ app }) => {
+  await app.openWith([MILA], '05:00');
+  await app.tap('Rewards');
+  await expect(app.heading('No rewards yet')).toBeVisible();
+  await app.setTime('06:55');
+  await expect(app.button('Start: Dress')).toBeVisible();
+});
+
+test('midnight does not interrupt the Player', async ({ app }) => {
+  await app.openWith(
+    [{ name: 'Mila', routines: [{ ...MORNING, startTime: '23:45', deadline: undefined }] }],
+    '23:45',
+  );
+  await app.start();
+  await app.done();
+  await expect(app.id('stars-today')).toHaveText('2');
+  await app.setTime('2027-01-12T00:03');
+  await expect(app.id('stars-today')).toHaveText('0');
+  await app.done();
+  await expect(app.figure('3 stars')).toBeVisible();
+});
+
 test('a reminder tap locks the parent area and opens the second child', async ({ app }) => {
   await app.openWith([MILA, NOAH]);
   await app.passGate();

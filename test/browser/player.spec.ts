@@ -5,11 +5,11 @@ import { at, expect, test, type Starhop } from './starhop';
 const steps = async (app: Starhop) =>
   (await app.sql('SELECT state FROM ItemResult ORDER BY position')).map((step) => step.state);
 
-/** Five taps on one spot, within a second by the page's clock however slow the machine is. */
-async function mash(app: Starhop) {
+/** Five taps a second on one spot, by the page's clock, however slow the machine is. */
+async function mash(app: Starhop, taps: number) {
   const { x, y, width, height } = await app.id('done').boundingBox();
-  await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 10_000);
-  for (let tap = 0; tap < 5; tap++) {
+  await app.holdTimers();
+  for (let tap = 0; tap < taps; tap++) {
     await app.page.mouse.click(x + width / 2, y + height / 2);
     await app.sql('SELECT 1');
     await app.page.clock.runFor(200);
@@ -20,12 +20,12 @@ async function mash(app: Starhop) {
 test('a mashed Done finishes one step, and does not tap through Routine Done', async ({ app }) => {
   await app.openWith([MILA]);
   await app.start();
-  await mash(app);
+  await mash(app, 15);
   expect(await steps(app)).toEqual(['done', 'running']);
   expect(await app.sql('SELECT delta FROM StarLedger')).toEqual([{ delta: 2 }]);
 
   await expect(app.id('done')).toBeEnabled();
-  await mash(app);
+  await mash(app, 10);
   await expect(app.button('Home')).toBeEnabled();
   await expect(app.heading('You did it, Mila!')).toBeVisible();
   expect(await app.balance()).toBe(5);
@@ -122,6 +122,15 @@ test('a Done that cannot be saved says so, pays nothing, and works when tried ag
   await expect(app.id('stars-today')).toHaveText('0');
   await app.done();
   await expect(app.id('stars-today')).toHaveText('2');
+});
+
+test('a double tap on a sibling does not switch straight back', async ({ app, page }) => {
+  await app.openWith([MILA, { ...MILA, name: 'Noah' }]);
+  await expect(app.button('Switch to Noah')).toBeEnabled();
+  await app.holdTimers();
+  await app.button('Switch to Noah').dblclick({ delay: 100 });
+  await page.clock.resume();
+  await expect(app.button('Switch to Mila')).toBeEnabled();
 });
 
 test('two children play their mornings interleaved, each with their own stars and times', async ({ app }) => {

@@ -65,7 +65,7 @@ test.describe('with motion', () => {
 
   test('the scene moves, and as many stars fly as were earned', async ({ app, page }) => {
     expect(await sceneMoves(app)).toBe(true);
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+    await app.holdTimers();
     await app.done();
     await expect(app.id('flying-star')).toHaveCount(2);
     await page.clock.resume();

@@ -71,6 +71,9 @@ export class Starhop {
   /** As `setTime`, but the clock then stands still, for tests of exact instants. */
   freezeAt = (time: string) => this.page.clock.setFixedTime(at(time));
 
+  /** Stops the page's timers too, until `page.clock.resume()`. */
+  holdTimers = async () => this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 10_000);
+
   /** Kills the app and opens it again, at `time` if given. */
   async restart(time?: string) {
     await this.page.goto('about:blank');

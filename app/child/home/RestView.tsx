@@ -14,11 +14,13 @@ import { PageBody } from '@/components/ui/Page';
 import { RowText } from '@/components/ui/RowText';
 import { Tick } from '@/components/ui/Tick';
 import { SPACE } from '@/constants/layout';
-import { isCelebrated, nextRun, type Agenda } from '@/domain/agenda';
+import { isCelebrated, nextRun, runToPlay, type Agenda } from '@/domain/agenda';
 import { dateAt, shiftDate, weekdayOf } from '@/domain/calendar';
+import { runningStep } from '@/domain/runs';
 import type { Profile, Run } from '@/domain/types';
 import { useFamily } from '@/hooks/useFamily';
 import { capitalised, useFormat } from '@/hooks/useFormat';
+import { useLook } from '@/hooks/useLook';
 import { useViewport } from '@/hooks/useViewport';
 
 function NextStart({ run }: { run: Run }): ReactElement {
@@ -62,11 +64,20 @@ export function RestView({ child, rest, offers }: RestViewProps): ReactElement {
   const { t } = useTranslation();
   const family = useFamily();
   const { compact } = useViewport();
+  const { night } = useLook().palette;
+  // A kite would tell a child who can't read to go and play, with a step waiting or in the night.
+  const offered = runToPlay(child, family);
+  const waitingStep = offered && runningStep(offered);
+  const restScene = rest === 'freeTime' && night ? 'goodnight' : rest;
   const next = nextRun(child, family.readAt);
   const finished = child.runs.filter((run) => isCelebrated(run, child, family));
   return (
     <PageBody>
-      <FillingScene sceneKey={rest} animal={child.animal} moving={offers.length === 0} />
+      <FillingScene
+        sceneKey={waitingStep?.animationKey ?? restScene}
+        animal={child.animal}
+        moving={offers.length === 0}
+      />
       <Box padding={compact ? 'none' : 'medium'} gap="tiny">
         <Text centered role="heading" size={compact ? 'title' : 'display'}>
           {t(`home.${rest}`)}

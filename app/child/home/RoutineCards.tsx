@@ -24,9 +24,10 @@ interface RoutineCardsProps {
 /** The next step, large, then those still to come, then the finished ones. */
 export function RoutineCards({ child, run, offers }: RoutineCardsProps): ReactElement {
   const { t } = useTranslation();
-  const { contentWidth, roomy } = useViewport();
+  const { contentWidth, roomy, landscape } = useViewport();
   const { steps, next, play } = useRunToPlay(child, run);
-  const columns = roomy ? 4 : 2;
+  const tabletColumns = landscape ? 4 : 3;
+  const columns = roomy ? tabletColumns : 2;
   const width = (contentWidth - SPACE.small * (columns - 1)) / columns;
   const others = sortedBy(
     steps.filter((step) => step !== next),

@@ -9,8 +9,8 @@ import { useViewport } from '@/hooks/useViewport';
 
 const SIZE = 96;
 const STAGGER_MS = 60;
-/** Where the header's star sits, from the top right corner of the controls. */
-const COUNTER = { top: 32, right: 98 };
+/** Where the header's star sits, from the top right corner of the page. */
+const COUNTER = { top: 32, right: 108 };
 
 const pose = (x: number, y: number, scale: number) => ({
   transform: [{ translateX: x }, { translateY: y }, { scale }],

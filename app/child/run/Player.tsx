@@ -62,6 +62,7 @@ export function Player({ child, run, step }: { child: Profile; run: Run; step: S
             icon={Check}
             label={t('player.done')}
             deaf={done.deaf}
+            accepted={done.deaf}
             onPress={done.press}
           >
             {done.flyingStars === null && <Stars count={step.stars} size={32} />}

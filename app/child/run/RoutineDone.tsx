@@ -1,5 +1,5 @@
 import House from 'lucide-react-native/icons/house';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,6 +17,7 @@ import { SPACE } from '@/constants/layout';
 import { STAR_FLIGHT_MS } from '@/constants/motion';
 import { ON_TIME_BONUS, starsEarnedIn } from '@/domain/play';
 import type { Profile, Run } from '@/domain/types';
+import { useJustAppeared } from '@/hooks/useJustAppeared';
 import { useLook } from '@/hooks/useLook';
 import { useViewport } from '@/hooks/useViewport';
 import { useVoice } from '@/hooks/useVoice';
@@ -42,14 +43,10 @@ export function RoutineDone({ child, run }: { child: Profile; run: Run }): React
   const { compact } = useViewport();
   const { chime } = useVoice();
   // Home appears under the finger that was tapping Done.
-  const [deaf, setDeaf] = useState(true);
+  const deaf = useJustAppeared(STAR_FLIGHT_MS);
 
   const playFinish = useEffectEvent(() => chime(night ? 'goodnight' : 'finish'));
-  useEffect(() => {
-    playFinish();
-    const listening = setTimeout(() => setDeaf(false), STAR_FLIGHT_MS);
-    return () => clearTimeout(listening);
-  }, []);
+  useEffect(() => playFinish(), []);
 
   return (
     <>
