@@ -1,3 +1,4 @@
+import { sortedBy } from './lists';
 import type { Problem } from './types';
 
 export const TEXT_RULES = {
@@ -36,6 +37,30 @@ export const foldText = (typed: string): string =>
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+
+/** Shorter words, such as "the" and "los", say too little. */
+const TELLING_WORD = 4;
+
+/** The option whose name shares most with what was typed: "Dress" finds "Get dressed". */
+export function closestByName<Option>(
+  typed: string,
+  options: readonly Option[],
+  nameOf: (option: Option) => string,
+): Option | undefined {
+  const wordsOf = (text: string): string[] =>
+    foldText(text)
+      .split(' ')
+      .filter((word) => word.length >= TELLING_WORD);
+  const typedWords = wordsOf(typed);
+  const scored = options.map((option) => {
+    const words = wordsOf(nameOf(option));
+    const shared = words.filter((word) =>
+      typedWords.some((other) => word.startsWith(other) || other.startsWith(word)),
+    );
+    return { option, score: shared.length === 0 ? 0 : shared.length + shared.length / words.length };
+  });
+  return sortedBy(scored, ({ score }) => -score).find(({ score }) => score > 0)?.option;
+}
 
 const isDigit = (codePoint: number): boolean => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
 

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   // Left also for a name in a right-to-left script, since every language of the app reads left to right.
   text: { maxWidth: '100%', textAlign: 'left', writingDirection: 'ltr' },
   centered: { textAlign: 'center' },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });

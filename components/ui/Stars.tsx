@@ -1,23 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Art } from '@/components/art/Art';
 import { PICTURES } from '@/components/art/pictures';
+import { Box } from '@/components/common/Box';
 
-const SIDE_BY_SIDE = 3;
+const MAX_IN_ROW = 3;
 
-/** Stars to count. More than three overlap, so that they never take more room than three. */
+/** Stars to count. Four or five take two rows, as on a die. */
 export function Stars({ count, size }: { count: number; size: number }): ReactElement {
-  const overlap = count > SIDE_BY_SIDE ? (size * (count - SIDE_BY_SIDE)) / (count - 1) : 0;
+  const inRow = count > MAX_IN_ROW ? Math.ceil(count / 2) : count;
   return (
-    <View style={[styles.row, { paddingLeft: overlap }]}>
+    <Box wrap centered gap="none" style={{ width: inRow * size + 1 }}>
       {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={{ marginLeft: -overlap }}>
-          <Art drawing={PICTURES.star} size={size} />
-        </View>
+        <Art key={index} drawing={PICTURES.star} size={size} />
       ))}
-    </View>
+    </Box>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

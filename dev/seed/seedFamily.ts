@@ -1,6 +1,6 @@
 import type { Device } from '@/device/device';
 import { ANIMALS, type RewardPicture } from '@/domain/catalog';
-import { searchLibrary } from '@/domain/library';
+import { closestByName } from '@/domain/input';
 import { withId } from '@/domain/lists';
 import type { RoutineItem, RoutineKind } from '@/domain/types';
 import { changeAppearance, saveChild, type Appearance } from '@/services/children';
@@ -40,7 +40,7 @@ async function seedItem(
     await saveActivity(device, {
       id: templateId,
       name,
-      animationKey: searchLibrary(library, name)[0]?.animationKey ?? 'anything',
+      animationKey: closestByName(name, library, (activity) => activity.name)?.animationKey ?? 'anything',
       imageUri: null,
       spokenLabel: null,
       defaultMinutes: minutes,

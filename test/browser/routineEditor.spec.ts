@@ -81,6 +81,24 @@ test.describe('Mila’s morning', () => {
     expect(await storedItems(app)()).toEqual(['Dress 5', 'Breakfast 10']);
   });
 
+  test('a new activity’s picture follows its name until one is picked, and it is saved to the routine', async ({
+    app,
+    page,
+  }) => {
+    await app.toggle('Active');
+    await app.saveRoutine();
+    await app.tap('Add activity');
+    await app.tap('New activity');
+    await app.field('Name').fill('Clean your teeth');
+    await expect(page.getByRole('radio', { name: 'Brush teeth' })).toBeChecked();
+    await app.choose('Bath');
+    await app.field('Name').fill('Shoes');
+    await expect(page.getByRole('radio', { name: 'Bath' })).toBeChecked();
+    await app.tap('Save');
+    await expect.poll(storedItems(app)).toEqual(['Dress 5', 'Breakfast 10', 'Shoes 5']);
+    await expect(page.getByRole('switch', { name: 'Active' })).not.toBeChecked();
+  });
+
   test('unsaved changes survive a change of tab and a failed save, and leaving asks first', async ({
     app,
   }) => {

@@ -86,11 +86,7 @@ export function ActivityEditorScreen({
 
   return (
     <Page>
-      <ActivityFields
-        title={t(edited ? 'activity.editTitle' : 'library.create')}
-        control={control}
-        animal={animal}
-      />
+      <ActivityFields isNew={!edited} control={control} animal={animal} />
       <ActionBar onSave={save} removal={removal} />
     </Page>
   );

@@ -8,8 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Scene } from '@/components/scenes/Scene';
 import { ActivityPicture } from '@/components/ui/ActivityPicture';
 import { Chips } from '@/components/ui/forms/Chips';
-import { PhotoButtons } from '@/components/ui/forms/PhotoButtons';
-import { PictureChoices } from '@/components/ui/forms/PictureChoices';
+import { PictureFields } from '@/components/ui/forms/PictureFields';
 import { TextRow } from '@/components/ui/forms/TextRow';
 import { PageBody } from '@/components/ui/Page';
 import { PageTitle } from '@/components/ui/PageTitle';
@@ -45,20 +44,21 @@ function ListenButton({ control }: { control: Control<ActivityValues> }): ReactE
 }
 
 interface ActivityFieldsProps {
-  title: string;
+  isNew: boolean;
   control: Control<ActivityValues>;
   animal: Animal;
 }
 
-export function ActivityFields({ title, control, animal }: ActivityFieldsProps): ReactElement {
+export function ActivityFields({ isNew, control, animal }: ActivityFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { compact } = useViewport();
+  const name = useWatch({ control, name: 'name' });
   const stars = useController({ control, name: 'stars' }).field;
   const scene = useController({ control, name: 'animationKey' }).field;
   const photo = useController({ control, name: 'imageUri' }).field;
   return (
     <>
-      <PageTitle title={title}>
+      <PageTitle title={t(isNew ? 'library.create' : 'activity.editTitle')}>
         <Box surface="card" padding="tiny">
           <ActivityPicture
             activity={{ animationKey: scene.value, imageUri: photo.value }}
@@ -89,20 +89,16 @@ export function ActivityFields({ title, control, animal }: ActivityFieldsProps):
             onChange={stars.onChange}
           />
         </Section>
-        <Section title={t('photo.title')}>
-          <PhotoButtons path={photo.value} onChange={photo.onChange} />
-        </Section>
-        <PictureChoices
+        <PictureFields
+          photo={photo}
+          newName={isNew ? name : null}
           label={t('activity.animation')}
           columns={4}
           options={SCENE_KEYS}
-          value={photo.value === null ? scene.value : null}
+          value={scene.value}
           labelOf={(key) => t(`activities.${key}`)}
           pictureOf={(key, size) => <Scene sceneKey={key} animal={animal} size={size} />}
-          onChange={(key) => {
-            scene.onChange(key);
-            photo.onChange(null);
-          }}
+          onChange={scene.onChange}
         />
       </PageBody>
     </>

@@ -76,4 +76,4 @@ export const ChildCard = memo(function ChildCard({ child, share, dayOff }: Child
   );
 });
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '32%', paddingHorizontal: 2 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, width: '30%', paddingHorizontal: 2 } });

@@ -60,8 +60,9 @@ function ActivityTime({ name, averageSeconds, plannedSeconds, timesDone }: Activ
         <RowText title={name} detail={`${times} · ${timesDone}×`} />
         {over > 0 && <Text strong>{`+${clockText(over)}`}</Text>}
       </Box>
-      <Box row>
-        <ProgressBar share={averageSeconds / plannedSeconds} tone={over > 0 ? 'overtimeFill' : 'accent'} />
+      <Box row gap="tiny">
+        <ProgressBar share={averageSeconds / plannedSeconds} />
+        <ProgressBar share={Math.max(0, over) / plannedSeconds} tone="overtimeFill" />
       </Box>
     </Box>
   );
@@ -87,17 +88,15 @@ function StarTotal({
 export const ReportSections = memo(function ReportSections({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const { completion, days, routines, activities, stars } = report;
+  if (completion.total + activities.length + stars.earned + stars.spent === 0) {
+    return <Message picture={PICTURES.chart} title={t('reports.empty')} text={t('reports.emptyHint')} />;
+  }
   return (
     <>
-      {completion.count === 0 && (
-        <Message picture={PICTURES.chart} title={t('reports.empty')} text={t('reports.emptyHint')} />
-      )}
-      {completion.total + stars.earned + stars.spent > 0 && (
-        <EvenRow>
-          <StarTotal picture={PICTURES.star} title={t('reports.earned')} total={stars.earned} />
-          <StarTotal picture={PICTURES.gift} title={t('reports.spent')} total={stars.spent} />
-        </EvenRow>
-      )}
+      <EvenRow>
+        <StarTotal picture={PICTURES.star} title={t('reports.earned')} total={stars.earned} />
+        <StarTotal picture={PICTURES.gift} title={t('reports.spent')} total={stars.spent} />
+      </EvenRow>
       {completion.total > 0 && (
         <>
           <Section title={t('reports.byDay')}>

@@ -1,18 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ParentScreenProps } from '@/app/navigation/routes';
 import { Art } from '@/components/art/Art';
 import { REWARD_DRAWINGS } from '@/components/art/pictures';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { PhotoButtons } from '@/components/ui/forms/PhotoButtons';
-import { PictureChoices } from '@/components/ui/forms/PictureChoices';
+import { PictureFields } from '@/components/ui/forms/PictureFields';
 import { TextRow } from '@/components/ui/forms/TextRow';
 import { GoalPicture } from '@/components/ui/GoalPicture';
 import { Page, PageBody } from '@/components/ui/Page';
 import { PageTitle } from '@/components/ui/PageTitle';
-import { Section } from '@/components/ui/Section';
 import { REWARD_PICTURES } from '@/domain/catalog';
 import { NUMBER_RULES, parseWholeNumber, TEXT_RULES } from '@/domain/input';
 import { withId } from '@/domain/lists';
@@ -41,6 +39,7 @@ export function GoalEditorScreen({ route: { params } }: ParentScreenProps<'GoalE
       rewardImageUri: edited?.rewardImageUri ?? null,
     },
   });
+  const rewardName = useWatch({ control, name: 'rewardName' });
   const picture = useController({ control, name: 'pictureKey' }).field;
   const photo = useController({ control, name: 'rewardImageUri' }).field;
   const leave = useUnsavedGuard(formState.isDirty);
@@ -68,21 +67,17 @@ export function GoalEditorScreen({ route: { params } }: ParentScreenProps<'GoalE
           autoFocus={!edited}
         />
         <TextRow control={control} name="starCost" label={t('activity.stars')} rule={NUMBER_RULES.starCost} />
-        <PictureChoices
+        <PictureFields
+          photo={photo}
+          newName={edited ? null : rewardName}
           label={t('common.picture')}
           columns={4}
           options={REWARD_PICTURES}
-          value={photo.value === null ? picture.value : null}
+          value={picture.value}
           labelOf={(key) => t(`rewardPictures.${key}`)}
           pictureOf={(key, size) => <Art drawing={REWARD_DRAWINGS[key]} size={size * 0.85} />}
-          onChange={(key) => {
-            picture.onChange(key);
-            photo.onChange(null);
-          }}
+          onChange={picture.onChange}
         />
-        <Section title={t('photo.title')}>
-          <PhotoButtons path={photo.value} onChange={photo.onChange} />
-        </Section>
       </PageBody>
       <ActionBar
         onSave={save}

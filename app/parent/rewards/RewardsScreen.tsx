@@ -53,7 +53,7 @@ function GoalRow({ goal }: { goal: Goal }): ReactElement {
         aria-checked={goal.active}
         surface={goal.active ? 'filled' : 'outline'}
         icon={Target}
-        caption={t('goals.active')}
+        caption={t(goal.active ? 'goals.active' : 'goals.choose')}
         label={t('goals.makeActive', { name })}
         onPress={() => perform(chooseActiveGoal, goal.id)}
       />

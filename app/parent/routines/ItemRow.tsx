@@ -18,6 +18,7 @@ import { SPACE, TARGET } from '@/constants/layout';
 import type { Animal } from '@/domain/catalog';
 import type { ActivityFace, RoutineItem, WallTime } from '@/domain/types';
 import { useFormat } from '@/hooks/useFormat';
+import { useLook } from '@/hooks/useLook';
 
 interface ItemRowProps {
   item: RoutineItem;
@@ -36,6 +37,7 @@ interface ItemRowProps {
 export function ItemRow(props: ItemRowProps): ReactElement {
   const { item, activity, animal, startTime, arranging, first, last, onEdit, onMove, onRemove } = props;
   const { t } = useTranslation();
+  const { gradient } = useLook().palette;
   const { name } = activity;
   const detail = `${useFormat().time(startTime)} · ${t('common.minutes', { minutes: item.minutes })}`;
 
@@ -68,24 +70,27 @@ export function ItemRow(props: ItemRowProps): ReactElement {
     );
   }
   return (
-    <Box row surface="tint" gap="none">
-      <Sortable.Handle>
-        <Box centered testID="drag-handle" style={styles.handle}>
-          <Icon icon={GripVertical} tone="text" />
-        </Box>
-      </Sortable.Handle>
-      <Tappable
-        row
-        grow
-        padding="tiny"
-        label={t('common.editNamed', { name })}
-        accessibilityHint={detail}
-        onPress={onEdit}
-        style={styles.line}
-      >
-        <ActivityLine activity={activity} animal={animal} detail={detail} stars={item.stars} />
-        <Icon icon={ChevronRight} tone="text" />
-      </Tappable>
+    // Opaque beneath the tint, or a row would show through the one that is dragged over it.
+    <Box surface="tint" style={{ backgroundColor: gradient[1] }}>
+      <Box row surface="tint" gap="none">
+        <Sortable.Handle>
+          <Box centered testID="drag-handle" style={styles.handle}>
+            <Icon icon={GripVertical} tone="text" />
+          </Box>
+        </Sortable.Handle>
+        <Tappable
+          row
+          grow
+          padding="tiny"
+          label={t('common.editNamed', { name })}
+          accessibilityHint={detail}
+          onPress={onEdit}
+          style={styles.line}
+        >
+          <ActivityLine activity={activity} animal={animal} detail={detail} stars={item.stars} />
+          <Icon icon={ChevronRight} tone="text" />
+        </Tappable>
+      </Box>
     </Box>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { remindersFor, soonestReminders } from '@/domain/reminders';
 import { deadlineThatFits, outlookOf } from '@/domain/routines';
+import { isPlayable, isStarted } from '@/domain/runs';
 import { useFamily } from '@/hooks/useFamily';
 import { useFormat } from '@/hooks/useFormat';
 import { useReminderHealth } from '@/stores/reminderHealth';
@@ -35,6 +36,10 @@ export function RoutineSummary({ form }: { form: RoutineFormState }): ReactEleme
   const reminderNote = useReminderNote(form);
   const { plan, change } = form;
   const { endTime, cutoffTime, spareMinutes } = outlookOf(plan);
+  const { readAt } = useFamily();
+  const underWay = useEditor().child.runs.some(
+    (run) => run.routineId === plan.id && isStarted(run) && isPlayable(run, readAt),
+  );
   const fitting = deadlineThatFits(plan);
   const overruns = spareMinutes < 0;
   const ending = plan.deadline ? 'endsWithSpare' : 'endsWithBonus';
@@ -52,6 +57,7 @@ export function RoutineSummary({ form }: { form: RoutineFormState }): ReactEleme
         ) : (
           <Text size="caption">{t('routine.pastMidnight')}</Text>
         ))}
+      {underWay && <Text size="caption">{t('routine.underWay')}</Text>}
       {reminderNote !== null && <Text size="caption">{reminderNote}</Text>}
     </Box>
   );
