@@ -73,7 +73,8 @@ CREATE TABLE RoutineRun (
   startsAt INTEGER NOT NULL,
   limitAt INTEGER NOT NULL,
   cutoffAt INTEGER NOT NULL,
-  state TEXT NOT NULL CHECK (state IN ('notStarted', 'inProgress', 'completed', 'missed')),
+  -- For a list of more than two, SQLite builds a table anew for every row that it checks.
+  state TEXT NOT NULL CHECK (state IN ('notStarted', 'inProgress') OR state IN ('completed', 'missed')),
   startedAt INTEGER,
   finishedAt INTEGER,
   onTime INTEGER CHECK (onTime IN (0, 1)),

@@ -17,6 +17,9 @@ type Columns<Row> = { [Column in keyof Row]: SqlValue | boolean };
 
 const FLAGS = ['active', 'paused', 'archived', 'excused', 'onTime', 'soundOn', 'gateOn', 'harderGate'];
 
+const toSqlValue = (value: SqlValue | boolean): SqlValue =>
+  typeof value === 'boolean' ? Number(value) : value;
+
 /** Matches a list that is bound as one JSON parameter. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
@@ -28,20 +31,28 @@ export async function selectRows<Row>(sql: Sql, query: string, ...params: SqlVal
   return rows as Row[];
 }
 
-/** Inserts rows, or updates those whose id exists. They travel as JSON, so any number is one statement. */
+/**
+ * Inserts rows, or updates those whose id exists, in one statement. What differs between them travels as JSON.
+ * Reading it is most of a large insert's time, so what they share is bound once, and each row is parsed once.
+ */
 export async function putRows<Row extends Columns<Row>>(sql: Sql, table: Table, rows: Row[]): Promise<void> {
-  if (!rows[0]) return;
-  const columns = Object.keys(rows[0]) as (keyof Row & string)[];
+  const [first] = rows;
+  if (!first) return;
+  const columns = Object.keys(first) as (keyof Row & string)[];
+  const shared = columns.filter((column) => rows.every((row) => row[column] === first[column]));
+  const differing = columns.filter((column) => !shared.includes(column));
+  const values = [...differing.map((_, index) => `fields ->> '$[${index}]'`), ...shared.map(() => '?')];
   const updates = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
-  // Held as JSONB, a row is parsed once rather than once for each column.
   await sql.runAsync(
     `WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
-     INSERT INTO ${table} (${columns.join()})
-     SELECT ${columns.map((_, index) => `fields ->> '$[${index}]'`).join()} FROM incoming WHERE true
+     INSERT INTO ${table} (${[...differing, ...shared].join()}) SELECT ${values.join()} FROM incoming WHERE true
      ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
-    [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
+    [
+      JSON.stringify(rows.map((row) => differing.map((column) => row[column]))),
+      ...shared.map((column) => toSqlValue(first[column])),
+    ],
   );
 }
 

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 
@@ -43,11 +44,8 @@ export const weekdayOf = (date: LocalDate): number => getISODay(noonOf(date));
 
 export const midnightAfter = (date: LocalDate): Instant => instantOf(shiftDate(date, 1));
 
-export function datesBetween(first: LocalDate, last: LocalDate): LocalDate[] {
-  const dates = [];
-  for (let date = first; date <= last; date = shiftDate(date, 1)) dates.push(date);
-  return dates;
-}
+export const datesBetween = (first: LocalDate, last: LocalDate): LocalDate[] =>
+  first > last ? [] : eachDayOfInterval({ start: noonOf(first), end: noonOf(last) }).map(dateAt);
 
 export const wrap = (value: number, period: number): number => ((value % period) + period) % period;
 
