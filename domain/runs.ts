@@ -4,7 +4,7 @@ import type { Instant, LocalDate, Routine, Run, RunRecord, Step, WallTime } from
 
 /** How long before its start a run may be started. */
 const EARLY_START = HOUR;
-const LATE_GRACE = HOUR;
+export const LATE_GRACE = HOUR;
 
 export const opensAt = (run: RunRecord): Instant => run.startsAt - EARLY_START;
 

@@ -162,7 +162,7 @@ export interface StarChange {
 /** A child with all that is current for them. Its size does not grow with history. */
 export interface Profile extends Child {
   routines: Routine[];
-  /** Dated yesterday to tomorrow, since a run can be open across either midnight. */
+  /** Today's, and those that can be open across either midnight. */
   runs: Run[];
   goals: Goal[];
   /** Pending, or decided in the last day. */

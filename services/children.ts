@@ -1,6 +1,6 @@
 import { putRoutine } from '@/db/routines';
 import { deleteRows, putRows, updateRow } from '@/db/rows';
-import { applyRunChanges, selectRunsIn } from '@/db/runs';
+import { applyRunChanges, selectRunsAround } from '@/db/runs';
 import { selectSettings } from '@/db/settings';
 import type { Device } from '@/device/device';
 import { dateAt } from '@/domain/calendar';
@@ -55,8 +55,8 @@ export async function deleteChild(device: Device, childId: string): Promise<void
 export function setDayOff(device: Device, childId: string, excused: boolean): Promise<void> {
   return write(device, async ({ sql, now }) => {
     const today = dateAt(now);
-    const changes = (await selectRunsIn(sql, { first: today, last: today }))
-      .filter((run) => run.childId === childId && run.finishedAt === null)
+    const changes = (await selectRunsAround(sql, today))
+      .filter((run) => run.childId === childId && run.date === today && run.finishedAt === null)
       .map((run) => ({ before: run, after: { ...run, excused } }));
     await applyRunChanges(sql, changes);
     await updateRow(sql, 'Child', childId, { dayOff: excused ? today : null });

@@ -2,11 +2,11 @@ import { selectActivities } from '@/db/activities';
 import { selectChildren } from '@/db/children';
 import { selectClaimsDecided, selectGoals, selectPendingClaims } from '@/db/rewards';
 import { selectRoutines } from '@/db/routines';
-import { selectRunsIn } from '@/db/runs';
+import { selectRunsAround } from '@/db/runs';
 import { selectSettings } from '@/db/settings';
 import { selectStarTotals } from '@/db/stars';
 import type { Device } from '@/device/device';
-import { dateAt, HOUR, shiftDate } from '@/domain/calendar';
+import { dateAt, HOUR } from '@/domain/calendar';
 import type { Child, Family, Profile } from '@/domain/types';
 
 import { libraryOf } from './library';
@@ -23,7 +23,7 @@ export function loadFamily({ database, clock }: Device): Promise<Family> {
       selectSettings(sql),
       selectChildren(sql),
       selectRoutines(sql),
-      selectRunsIn(sql, { first: shiftDate(today, -1), last: shiftDate(today, 1) }),
+      selectRunsAround(sql, today),
       selectGoals(sql),
       selectClaimsDecided(sql, readAt - ANSWER_SHOWN_FOR, readAt),
       selectPendingClaims(sql),
