@@ -88,15 +88,18 @@ function StarTotal({
 export const ReportSections = memo(function ReportSections({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const { completion, days, routines, activities, stars } = report;
-  if (completion.total + activities.length + stars.earned + stars.spent === 0) {
-    return <Message picture={PICTURES.chart} title={t('reports.empty')} text={t('reports.emptyHint')} />;
-  }
+  const hasRuns = completion.total + activities.length > 0;
   return (
     <>
-      <EvenRow>
-        <StarTotal picture={PICTURES.star} title={t('reports.earned')} total={stars.earned} />
-        <StarTotal picture={PICTURES.gift} title={t('reports.spent')} total={stars.spent} />
-      </EvenRow>
+      {(hasRuns || stars.earned + stars.spent > 0) && (
+        <EvenRow>
+          <StarTotal picture={PICTURES.star} title={t('reports.earned')} total={stars.earned} />
+          <StarTotal picture={PICTURES.gift} title={t('reports.spent')} total={stars.spent} />
+        </EvenRow>
+      )}
+      {!hasRuns && (
+        <Message picture={PICTURES.chart} title={t('reports.empty')} text={t('reports.emptyHint')} />
+      )}
       {completion.total > 0 && (
         <>
           <Section title={t('reports.byDay')}>
