@@ -62,8 +62,9 @@ export async function updateRow<Changes extends Columns<Changes>>(
   id: string | number,
   changes: Changes,
 ): Promise<void> {
-  const updates = Object.keys(changes).map((column) => `${column} = ?1 ->> '${column}'`);
-  await sql.runAsync(`UPDATE ${table} SET ${updates.join()} WHERE id = ?2`, [JSON.stringify(changes), id]);
+  const updates = Object.keys(changes).map((column) => `${column} = ?`);
+  const values = Object.values<SqlValue | boolean>(changes).map(toSqlValue);
+  await sql.runAsync(`UPDATE ${table} SET ${updates.join()} WHERE id = ?`, [...values, id]);
 }
 
 export async function deleteRows(sql: Sql, table: Table, ids: string[]): Promise<void> {
